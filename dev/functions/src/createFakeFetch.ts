@@ -1,0 +1,22 @@
+export interface FakeFetchOptions {
+  /** Serves the recorded EPA rows under this directory instead of the invented ones. */
+  recordingsDirectory?: string;
+  getNow?: () => Date;
+}
+
+/** Answers the requests to one host. */
+export type FakeHost = (request: Request) => Response | Promise<Response>;
+
+/** Returns a `fetch` that answers for the public sources in process, with no network access. */
+export function createFakeFetch(_options: FakeFetchOptions = {}): typeof fetch {
+  const hostsByName: Record<string, FakeHost> = {};
+
+  return async (input, init) => {
+    const request = new Request(input, init);
+    request.signal.throwIfAborted();
+    const { hostname } = new URL(request.url);
+    const handleRequest = hostsByName[hostname];
+    if (!handleRequest) throw new TypeError(`No fake is registered for the host ${hostname}.`);
+    return handleRequest(request);
+  };
+}
