@@ -31,7 +31,8 @@ export const SMELL_TYPES = [
 
 export const FLAG_REASONS = ['offensive', 'spam', 'false', 'other'] as const;
 
-export const reportIdSchema = z.uuid();
+/** A UUID is case-insensitive and a document id is not, so one spelling is used. */
+export const reportIdSchema = z.uuid().toLowerCase();
 export const smellTypeSchema = z.enum(SMELL_TYPES);
 export const flagReasonSchema = z.enum(FLAG_REASONS);
 export const reportStatusSchema = z.enum(['visible', 'flagged_hidden', 'removed']);
