@@ -1,0 +1,14 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createModerationProgram } from './createModerationProgram';
+import { ModerationError } from './moderationActions';
+
+const program = createModerationProgram({
+  openFirestore: (projectId) => getFirestore(initializeApp({ projectId })),
+  printLine: console.log,
+});
+
+program.parseAsync().catch((error: unknown) => {
+  if (!(error instanceof ModerationError)) throw error;
+  program.error(`error: ${error.message}`);
+});
