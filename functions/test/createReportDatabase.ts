@@ -1,0 +1,50 @@
+import { getReportsCollection } from '../src/reports/collections';
+import { flagReport } from '../src/reports/flagReport';
+import { toReportDocument } from '../src/reports/reportMapping';
+import { createTestFirestore } from './createTestFirestore';
+import { buildReport, NOW } from './reportFactories';
+
+/** Call once at the top of a test file. Returns a private database and helpers bound to it. */
+export function createReportDatabase() {
+  const firestore = createTestFirestore();
+
+  function buildContext(uid, now = NOW) {
+    return { firestore, uid, getNow: () => now };
+  }
+
+  async function storeReports(reports) {
+    const batch = firestore.batch();
+    for (const report of reports) {
+      batch.set(getReportsCollection(firestore).doc(report.id), toReportDocument(report));
+    }
+    await batch.commit();
+    return reports;
+  }
+
+  async function storeReport(overrides = {}) {
+    const [report] = await storeReports([buildReport(overrides)]);
+    return report;
+  }
+
+  async function addFlags(reportId, uids, reason = 'spam') {
+    for (const uid of uids) await flagReport(buildContext(uid), { reportId, reason });
+  }
+
+  async function readReport(reportId) {
+    return (await firestore.collection('reports').doc(reportId).get()).data();
+  }
+
+  async function readDocuments(collectionId) {
+    return (await firestore.collection(collectionId).get()).docs.map((snapshot) => snapshot.data());
+  }
+
+  return {
+    firestore,
+    buildContext,
+    storeReport,
+    storeReports,
+    addFlags,
+    readReport,
+    readDocuments,
+  };
+}
