@@ -9,12 +9,17 @@ const ALIASES_BY_LABEL: Record<string, string[]> = {
   'Chicago, IL': ['Chi-Town'],
   'Cincinnati, OH': ['Cincy'],
   'Dallas, TX': ['DFW', 'Dallas-Fort Worth'],
+  'Hilo, HI': ['Big Island'],
+  'Honolulu, HI': ['Oahu'],
   'Houston, TX': ['HTX'],
+  'Hyannis, MA': ['Cape Cod'],
   'Indianapolis, IN': ['Indy'],
   'Jacksonville, FL': ['Jax'],
+  'Kahului, HI': ['Maui'],
   'Kansas City, KS': ['KCK'],
   'Kansas City, MO': ['KC', 'KCMO'],
   'Las Vegas, NV': ['Vegas'],
+  'Lihue, HI': ['Kauai'],
   'Los Angeles, CA': ['LA'],
   'Minneapolis, MN': ['Mpls', 'Twin Cities'],
   'New Orleans, LA': ['NOLA'],
@@ -26,6 +31,7 @@ const ALIASES_BY_LABEL: Record<string, string[]> = {
   'Portland, OR': ['PDX'],
   'Salt Lake City, UT': ['SLC'],
   'San Francisco, CA': ['SF'],
+  'South Lake Tahoe, CA': ['Lake Tahoe'],
   'St. Louis, MO': ['STL'],
   'Thousand Oaks, CA': ['1000 Oaks'],
   'Thousand Palms, CA': ['1000 Palms'],
@@ -33,13 +39,20 @@ const ALIASES_BY_LABEL: Record<string, string[]> = {
   'Washington, DC': ['DC'],
 };
 
-const OPTIONAL_FIRST_WORD = 'the';
+/** Gives the keys of "Woodlands" and of "StLouis", typed without a space. */
+const SHORT_FORM_BY_FIRST_WORD = new Map([
+  ['fort', 'ft'],
+  ['mount', 'mt'],
+  ['saint', 'st'],
+  ['the', ''],
+]);
 
 /** Returns every match key under which a search finds the town. */
 export function getTownKeys(name: string, stateCode: string): string[] {
   const words = splitWords(name);
   const aliases = ALIASES_BY_LABEL[formatTownLabel(name, stateCode)] ?? [];
-  const spellings = [words, ...aliases.map(splitWords)];
-  if (words[0] === OPTIONAL_FIRST_WORD) spellings.push(words.slice(1));
-  return spellings.map(getMatchKey);
+  const keys = [words, ...aliases.map(splitWords)].map(getMatchKey);
+  const shortForm = SHORT_FORM_BY_FIRST_WORD.get(getMatchKey(words.slice(0, 1)));
+  if (shortForm !== undefined) keys.push(shortForm + getMatchKey(words.slice(1)));
+  return keys;
 }

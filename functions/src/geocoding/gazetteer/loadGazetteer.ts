@@ -1,0 +1,44 @@
+import { readFileSync } from 'node:fs';
+import { createLazyGetter } from '../createLazyGetter';
+import { createTypoIndex, type TypoIndex } from './createTypoIndex';
+import { createZipPointIndex, type ZipPointIndex } from './createZipPointIndex';
+import { gazetteerFileSchema, type Town, type ZipCode } from './gazetteerFile';
+import { groupTowns } from './groupTowns';
+
+export interface Gazetteer {
+  /** Sorted by `key`. */
+  towns: Town[];
+  /** Sorted by `key`. */
+  zipCodes: ZipCode[];
+  /** The match keys of countries and of foreign cities. */
+  foreignPlaceKeys: Set<string>;
+  /** Each list has the most prominent town first. */
+  getTownsByState: () => Map<string, Town[]>;
+  getTypoIndex: () => TypoIndex;
+  getZipPointIndex: () => ZipPointIndex;
+}
+
+function groupByState(towns: Town[]): Map<string, Town[]> {
+  const rankedTowns = [...towns].sort((first, second) => second.prominence - first.prominence);
+  return groupTowns(rankedTowns, ({ stateCode }) => stateCode);
+}
+
+/** `filePath` is the output of `npm run generate:gazetteer`. */
+export function loadGazetteer(filePath: string): Gazetteer {
+  const { towns, zipCodes, foreignPlaceKeys } = gazetteerFileSchema.parse(
+    JSON.parse(readFileSync(filePath, 'utf8')),
+  );
+  return {
+    towns,
+    zipCodes,
+    foreignPlaceKeys: new Set(foreignPlaceKeys),
+    getTownsByState: createLazyGetter(() => groupByState(towns)),
+    getTypoIndex: createLazyGetter(() => createTypoIndex(towns)),
+    getZipPointIndex: createLazyGetter(() => createZipPointIndex(zipCodes)),
+  };
+}
+
+/** Returns a getter that reads the file on its first call, so that only geocoding loads it. */
+export function createGazetteerGetter(filePath: string): () => Gazetteer {
+  return createLazyGetter(() => loadGazetteer(filePath));
+}

@@ -1,0 +1,58 @@
+import { listStateInterpretations, type StateInterpretation } from './listStateInterpretations';
+import type { Gazetteer } from './loadGazetteer';
+import { getPrefixKeys } from './matchKey';
+import { findByKeyPrefix } from './sortedEntries';
+import { filterByState, toMatches, type TownMatch } from './townMatch';
+
+function findByName({ towns }: Gazetteer, words: string[]) {
+  const keys = getPrefixKeys(words);
+  const candidates = keys.flatMap((key) => findByKeyPrefix(towns, key));
+  return {
+    exactTowns: candidates.filter(({ key }) => keys.includes(key)),
+    prefixTowns: candidates.filter(({ key }) => !keys.includes(key)),
+  };
+}
+
+function matchName(gazetteer: Gazetteer, words: string[]): TownMatch[] {
+  const { exactTowns, prefixTowns } = findByName(gazetteer, words);
+  return [...toMatches(exactTowns, 'name'), ...toMatches(prefixTowns, 'namePrefix')];
+}
+
+function matchState(gazetteer: Gazetteer, stateCode: string): TownMatch[] {
+  const towns = gazetteer.getTownsByState().get(stateCode) ?? [];
+  return [...toMatches(towns.slice(0, 1), 'largestInState'), ...toMatches(towns.slice(1), 'state')];
+}
+
+export function matchInterpretation(
+  gazetteer: Gazetteer,
+  { townWords, stateCode, isStateComplete }: StateInterpretation,
+): TownMatch[] {
+  if (townWords.length === 0) return isStateComplete ? matchState(gazetteer, stateCode) : [];
+
+  const { exactTowns, prefixTowns } = findByName(gazetteer, townWords);
+  const exactTownsInState = filterByState(exactTowns, stateCode);
+  if (!isStateComplete) return toMatches(exactTownsInState, 'nameAndStatePrefix');
+  return [
+    ...toMatches(exactTownsInState, 'nameAndState'),
+    ...toMatches(filterByState(prefixTowns, stateCode), 'namePrefixAndState'),
+  ];
+}
+
+/** Matches `words` as a town, a state or both, with no correction. */
+export function matchAsTyped(gazetteer: Gazetteer, words: string[]): TownMatch[] {
+  const interpretations = listStateInterpretations(words);
+  const matches = [
+    ...matchName(gazetteer, words),
+    ...interpretations.flatMap((interpretation) => matchInterpretation(gazetteer, interpretation)),
+  ];
+  if (matches.some(({ kind }) => kind === 'nameAndState')) {
+    // "MI" in "Jackson MI" is Michigan, not the start of Mississippi.
+    return matches.filter(({ kind }) => kind !== 'nameAndStatePrefix');
+  }
+  if (matches.length > 0) return matches;
+
+  // The text can still be the start of a state's name, such as "Massach".
+  return interpretations
+    .filter(({ townWords }) => townWords.length === 0)
+    .flatMap(({ stateCode }) => matchState(gazetteer, stateCode));
+}

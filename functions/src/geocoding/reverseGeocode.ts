@@ -1,0 +1,20 @@
+import type { RequestOf, ResponseOf } from '@waft/core';
+import { getCityName } from './gazetteer/getCityName';
+import type { GazetteerContext } from './GeocodingContext';
+import { isInCoverage } from './isInCoverage';
+import { formatTownLabel } from './placeLabels';
+
+/**
+ * Names a point after its nearest ZIP code. The nearest town center would often be a suburb's,
+ * because a large city has one center but many ZIP codes.
+ */
+export function reverseGeocode(
+  { getGazetteer }: GazetteerContext,
+  request: RequestOf<'reverseGeocode'>,
+): ResponseOf<'reverseGeocode'> {
+  if (!isInCoverage(request)) return { isInCoverage: false, label: null };
+
+  const zipCode = getGazetteer().getZipPointIndex().findNearestZipCode(request);
+  const label = zipCode ? formatTownLabel(getCityName(zipCode), zipCode.stateCode) : null;
+  return { isInCoverage: true, label };
+}
