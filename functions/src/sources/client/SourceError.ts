@@ -25,3 +25,9 @@ export async function catchSourceError<Value>(
     throw error;
   }
 }
+
+/** Resolves to null when `promise` rejects with a `SourceError`, for a caller with an alternative. */
+export async function resolveOrNull<Value>(promise: Promise<Value>): Promise<Value | null> {
+  const result = await catchSourceError(promise);
+  return result instanceof SourceError ? null : result;
+}
