@@ -5,20 +5,15 @@ import type { z } from 'zod';
 import type { CallerContext, ServerContext } from './context';
 import { createRefusal } from './createRefusal';
 
-/** An oversized array has one issue per element. */
-const MAX_DESCRIBED_ISSUE_COUNT = 10;
 const STACK_FRAME_PATTERN = /^ {4}at .+$/gm;
 
-export type CallableHandler<Name extends CallableName> = (
-  context: CallerContext,
+export type CallableHandler<Name extends CallableName, Context> = (
+  context: Context & CallerContext,
   request: RequestOf<Name>,
 ) => ResponseOf<Name> | Promise<ResponseOf<Name>>;
 
 function describeIssues({ issues }: z.ZodError): string {
-  return issues
-    .slice(0, MAX_DESCRIBED_ISSUE_COUNT)
-    .map(({ path, message }) => `${path.join('.') || 'request'}: ${message}`)
-    .join('; ');
+  return issues.map(({ path, message }) => `${path.join('.') || 'request'}: ${message}`).join('; ');
 }
 
 /** Omits `message` and `cause`, which can quote coordinates, search text or an upstream URL. */
@@ -32,11 +27,11 @@ function redactError(error: unknown) {
 }
 
 /** Returns a callable that requires a uid and parses its request before it runs `handler`. */
-export function defineCallable<Name extends CallableName>(
-  context: ServerContext,
+export function defineCallable<Name extends CallableName, Context extends ServerContext>(
   name: Name,
-  handler: CallableHandler<Name>,
   options: CallableOptions<unknown>,
+  getContext: () => Context,
+  handler: CallableHandler<Name, Context>,
 ) {
   return onCall(options, async ({ auth, data }): Promise<ResponseOf<Name>> => {
     if (!auth) throw createRefusal('unauthenticated');
@@ -44,7 +39,7 @@ export function defineCallable<Name extends CallableName>(
     if (!request.success) throw createRefusal('invalid_request', describeIssues(request.error));
 
     try {
-      return await handler({ ...context, uid: auth.uid }, request.data);
+      return await handler({ ...getContext(), uid: auth.uid }, request.data);
     } catch (error) {
       if (error instanceof HttpsError) throw error;
       logger.error(`${name} failed.`, redactError(error));
