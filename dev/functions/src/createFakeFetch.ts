@@ -1,3 +1,8 @@
+import { createFakeAirNow } from './airnow/createFakeAirNow';
+import { createFakeEpa } from './epa/createFakeEpa';
+import { loadEpaRows } from './epa/loadEpaRows';
+import { createFakeNws } from './nws/createFakeNws';
+
 export interface FakeFetchOptions {
   /** Serves the recorded EPA rows under this directory instead of the invented ones. */
   recordingsDirectory?: string;
@@ -8,8 +13,15 @@ export interface FakeFetchOptions {
 export type FakeHost = (request: Request) => Response | Promise<Response>;
 
 /** Returns a `fetch` that answers for the public sources in process, with no network access. */
-export function createFakeFetch(_options: FakeFetchOptions = {}): typeof fetch {
-  const hostsByName: Record<string, FakeHost> = {};
+export function createFakeFetch(options: FakeFetchOptions = {}): typeof fetch {
+  const { recordingsDirectory, getNow = () => new Date() } = options;
+  const fakeEpa = createFakeEpa(loadEpaRows(recordingsDirectory));
+  const hostsByName: Record<string, FakeHost> = {
+    'echogeo.epa.gov': fakeEpa,
+    'services.arcgis.com': fakeEpa,
+    'api.weather.gov': createFakeNws(getNow),
+    'www.airnowapi.org': createFakeAirNow(getNow),
+  };
 
   return async (input, init) => {
     const request = new Request(input, init);
