@@ -1,0 +1,13 @@
+import {
+  EMULATOR_FIREBASE_OPTIONS,
+  EMULATOR_PORTS,
+  LOOPBACK_HOST,
+} from '../../common/emulatorSettings';
+
+/** Points firebase-admin at the emulators. */
+export const EMULATOR_ENVIRONMENT = {
+  GCLOUD_PROJECT: EMULATOR_FIREBASE_OPTIONS.projectId,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`,
+  METADATA_SERVER_DETECTION: 'none',
+};
