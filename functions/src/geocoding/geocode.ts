@@ -14,13 +14,17 @@ export async function geocode(
   { getGazetteer, sourceClient }: GeocodingContext,
   { query }: RequestOf<'geocode'>,
 ): Promise<ResponseOf<'geocode'>> {
-  const addresses = isStreetAddressQuery(query)
-    ? await catchSourceError(searchAddresses(sourceClient, query))
-    : [];
-  const addressSearchUnavailable = addresses instanceof SourceError;
-  if (!addressSearchUnavailable && addresses.length > 0) {
-    return { places: addresses, addressSearchUnavailable };
+  if (!isStreetAddressQuery(query)) {
+    return { places: searchGazetteer(getGazetteer(), query), addressSearchUnavailable: false };
   }
-  const places = searchGazetteer(getGazetteer(), extractLocalityQuery(query) ?? query);
+
+  const result = await catchSourceError(searchAddresses(sourceClient, query));
+  const addressSearchUnavailable = result instanceof SourceError;
+  if (!addressSearchUnavailable && result.length > 0) {
+    return { places: result, addressSearchUnavailable };
+  }
+
+  const localityQuery = extractLocalityQuery(query);
+  const places = localityQuery === null ? [] : searchGazetteer(getGazetteer(), localityQuery);
   return { places, addressSearchUnavailable };
 }

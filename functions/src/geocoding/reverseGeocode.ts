@@ -14,7 +14,7 @@ export function reverseGeocode(
 ): ResponseOf<'reverseGeocode'> {
   if (!isInCoverage(request)) return { isInCoverage: false, label: null };
 
-  const zipCode = getGazetteer().getZipPointIndex().findNearestZipCode(request);
-  const label = zipCode ? formatTownLabel(getCityName(zipCode), zipCode.stateCode) : null;
+  const zipPoint = getGazetteer().getSpatialIndex().findNearestZipPoint(request);
+  const label = zipPoint ? formatTownLabel(getCityName(zipPoint), zipPoint.stateCode) : null;
   return { isInCoverage: true, label };
 }

@@ -1,5 +1,6 @@
 import { MIN_QUERY_LENGTH } from './place';
 
+const PERIOD_BETWEEN_INITIALS_PATTERN = /\b([a-z])\.(?=[a-z]\b)/gi;
 const COUNTRY_SUFFIX_PATTERN = /[ ,]+(?:u ?s(?: ?a)?|united states(?: of america)?)[ ,]*$/i;
 
 const UNIT_DESIGNATOR = '(?:apartment|apt|bldg|building|floor|lot|rm|room|ste|suite|unit)';
@@ -35,16 +36,31 @@ const STREET_TYPE =
   'sq|square|st|street|ter|terrace|tpke|trail|trl|turnpike|way)';
 const DIRECTION_ABBREVIATION = '(?:[ns][ew]?|[ew])';
 const DIRECTION_PREFIX = `(?:(?:${DIRECTION_ABBREVIATION}|north|south|east|west) )`;
-/** "N Main St", "Pennsylvania Ave NW" or "County Road 12". */
-const TYPED_STREET_PATTERN = new RegExp(
-  `^${DIRECTION_PREFIX}?[^,]+? ${STREET_TYPE}(?: \\d{1,4})?(?: ${DIRECTION_ABBREVIATION})?(?=[ ,]|$)`,
+const DIRECTION_SUFFIX = `(?: (?:${DIRECTION_ABBREVIATION}|(?:north|south)(?:east|west)))`;
+/** "St" after a street type starts a town, as in "Main St St Louis". */
+const SECOND_STREET_TYPE = `(?: (?!st )${STREET_TYPE})`;
+const STREET_FORMATS = [
+  `[^,]+? ${STREET_TYPE}${SECOND_STREET_TYPE}?(?: \\d{1,4})?${DIRECTION_SUFFIX}?`, // County Rd 12 NW
+  `\\d+ ${DIRECTION_ABBREVIATION}`, // Utah: 1300 E
+];
+const STREET_PATTERN = new RegExp(
+  `^${DIRECTION_PREFIX}?(?:${STREET_FORMATS.join('|')})(?=[ ,]|$)`,
   'i',
 );
 /** The one-word street of "Broadway New York NY", recognized by the state code at the end. */
-const UNTYPED_STREET_PATTERN = new RegExp(`^${DIRECTION_PREFIX}?[^ ,]+(?= [^,]+,? [a-z]{2}$)`, 'i');
-/** Digits, "street, town, state", or a street type that is not "St" for Saint or CT the state. */
+const ONE_WORD_STREET_PATTERN = new RegExp(
+  `^${DIRECTION_PREFIX}?[^ ,]+(?= [^,]+,? [a-z]{2}$)`,
+  'i',
+);
+/** What tells a street from a town after five digits. */
 const STREET_EVIDENCE_PATTERN = new RegExp(
-  `\\d|,.*,|, .* [a-z]{2}$|\\bbroadway\\b| (?!ct$|st lucie|st paul|st louis)${STREET_TYPE}\\b`,
+  [
+    ` ${STREET_TYPE}\\b`, // Ventura Blvd
+    `^${DIRECTION_ABBREVIATION} `, // E Colfax
+    '\\d', // 5th, or a ZIP code at the end
+    ',.*,', // Broadway, Denver, CO
+    ', .* [a-z]{2}$', // Broadway, Denver CO
+  ].join('|'),
   'i',
 );
 const TRAILING_ZIP_PATTERN = /\b(\d{5})(?:[ -]?\d{4}|-\d{0,3})?$/;
@@ -59,6 +75,7 @@ export function normalizeStreetAddress(query: string): string {
   const text = query
     .replace(/[\n;]/g, ',')
     .replace(/[‘’]/g, "'")
+    .replace(PERIOD_BETWEEN_INITIALS_PATTERN, '$1')
     .replace(/[.\s]+/g, ' ')
     .replace(UNIT_PATTERN, ',');
   const segments = text.split(',').map((segment) => segment.trim());
@@ -71,18 +88,18 @@ function removeHouseNumber(query: string): string | null {
   if (!HOUSE_NUMBER_PATTERN.test(address)) return null;
 
   const text = address.replace(HOUSE_NUMBER_PATTERN, '');
-  if (NUMBERED_TOWN_PATTERN.test(address) && !TYPED_STREET_PATTERN.test(text)) return null;
+  if (NUMBERED_TOWN_PATTERN.test(address) && !STREET_PATTERN.test(text)) return null;
   if (FIVE_DIGIT_START_PATTERN.test(address) && !STREET_EVIDENCE_PATTERN.test(text)) return null;
   return text;
 }
 
 function removeStreet(text: string): string {
   const [, ...laterSegments] = text.split(', ');
-  const streetPattern = [TYPED_STREET_PATTERN, UNTYPED_STREET_PATTERN].find((pattern) =>
+  const streetPattern = [STREET_PATTERN, ONE_WORD_STREET_PATTERN].find((pattern) =>
     pattern.test(text),
   );
   // Commas delimit the street reliably only when both the town and the state follow one.
-  if (laterSegments.length >= 2 || !streetPattern) return laterSegments.slice(-2).join(', ');
+  if (laterSegments.length >= 2 || !streetPattern) return laterSegments.join(', ');
   return text.replace(streetPattern, '').replace(/^,? /, '');
 }
 

@@ -1,5 +1,5 @@
 import type { Town } from './gazetteerFile';
-import { groupTowns } from './groupTowns';
+import { groupBy } from './groupBy';
 import { listSingleEdits } from './listSingleEdits';
 
 const REPEATED_LETTER_PATTERN = /(.)\1+/g;
@@ -15,8 +15,8 @@ function collapseRepeatedLetters(key: string): string {
 }
 
 export function createTypoIndex(towns: Town[]): TypoIndex {
-  const townsByKey = groupTowns(towns, ({ key }) => key);
-  const townsByCollapsedKey = groupTowns(towns, ({ key }) => collapseRepeatedLetters(key));
+  const townsByKey = groupBy(towns, ({ key }) => key);
+  const townsByCollapsedKey = groupBy(towns, ({ key }) => collapseRepeatedLetters(key));
 
   return {
     findSimilarTowns: (key) => [

@@ -46,21 +46,17 @@ function findTrailingTown(gazetteer: Gazetteer, words: string[]): Town[] {
     .slice(0, 1);
 }
 
-const STRATEGIES = [
-  findMisspelledTownInState,
-  findMisspelledTown,
-  findTownsInMisspelledState,
-  findTrailingTown,
-];
-
-/** Returns the towns of the first strategy that finds any. */
+/** Returns the towns that `words` name once a typo is corrected or leading words are dropped. */
 export function findCorrections(gazetteer: Gazetteer, words: string[]): Town[] {
   // "Tokyo" is not a typo of Tokio, TX.
   if (gazetteer.foreignPlaceKeys.has(getMatchKey(words))) return [];
 
-  for (const findTowns of STRATEGIES) {
-    const towns = findTowns(gazetteer, words);
-    if (towns.length > 0) return towns;
-  }
-  return [];
+  const townsInState = findMisspelledTownInState(gazetteer, words);
+  if (townsInState.length > 0) return townsInState;
+
+  const towns = [
+    ...findMisspelledTown(gazetteer, words),
+    ...findTownsInMisspelledState(gazetteer, words),
+  ];
+  return towns.length > 0 ? towns : findTrailingTown(gazetteer, words);
 }

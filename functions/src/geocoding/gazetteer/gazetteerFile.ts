@@ -1,31 +1,34 @@
-import { coordinatesSchema } from '@waft/core';
+import type { Coordinates } from '@waft/core';
 import { z } from 'zod';
 
-const townSchema = coordinatesSchema.extend({
+export interface Town extends Coordinates {
   /** The match key of `name` or of an alias. A town has one entry per key. */
-  key: z.string(),
-  name: z.string(),
-  stateCode: z.string(),
-  /** The population, reduced for names that few people search for. */
-  prominence: z.number(),
-});
+  key: string;
+  name: string;
+  stateCode: string;
+  /** The population, adjusted to how well the name is known. */
+  prominence: number;
+  /** Set when mail is addressed to the town and its center is known. */
+  zip?: string;
+}
 
-const zipCodeSchema = coordinatesSchema.extend({
+export interface ZipCode extends Coordinates {
   /** The five digits. */
-  key: z.string(),
-  townName: z.string(),
-  stateCode: z.string(),
+  key: string;
+  townName: string;
+  stateCode: string;
   /** False for a ZIP code of PO boxes or of one organization. */
-  hasArea: z.boolean(),
-});
+  hasArea: boolean;
+}
 
-/** `towns` and `zipCodes` are sorted by `key`. */
+/**
+ * `towns` and `zipCodes` are sorted by `key`. The rows are not validated: the same build writes
+ * them from these types, and validating them adds two thirds to the load time.
+ */
 export const gazetteerFileSchema = z.object({
-  towns: z.array(townSchema),
-  zipCodes: z.array(zipCodeSchema),
-  foreignPlaceKeys: z.array(z.string()),
+  towns: z.custom<Town[]>(Array.isArray),
+  zipCodes: z.custom<ZipCode[]>(Array.isArray),
+  foreignPlaceKeys: z.custom<string[]>(Array.isArray),
 });
 
-export type Town = z.infer<typeof townSchema>;
-export type ZipCode = z.infer<typeof zipCodeSchema>;
 export type GazetteerFile = z.infer<typeof gazetteerFileSchema>;

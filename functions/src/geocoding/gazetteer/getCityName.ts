@@ -22,7 +22,8 @@ const NEIGHBORHOOD_ZIP_RANGES: { cityName: string; ranges: ZipRange[] }[] = [
       ['90291', '90291'],
       ['90293', '90293'],
       ['90710', '90710'],
-      ['90731', '90744'],
+      ['90731', '90734'],
+      ['90744', '90744'],
       ['91040', '91042'],
       ['91303', '91316'],
       ['91324', '91335'],
@@ -36,8 +37,8 @@ const NEIGHBORHOOD_ZIP_RANGES: { cityName: string; ranges: ZipRange[] }[] = [
   },
 ];
 
-/** Returns the city or town that contains `zipCode`. */
-export function getCityName({ key, townName }: ZipCode): string {
+/** Returns the city or town that contains a ZIP code. */
+export function getCityName({ key, townName }: Pick<ZipCode, 'key' | 'townName'>): string {
   const city = NEIGHBORHOOD_ZIP_RANGES.find(({ ranges }) =>
     ranges.some(([firstZip, lastZip]) => firstZip <= key && key <= lastZip),
   );

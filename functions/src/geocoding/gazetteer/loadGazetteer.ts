@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { createLazyGetter } from '../createLazyGetter';
 import { createTypoIndex, type TypoIndex } from './createTypoIndex';
-import { createZipPointIndex, type ZipPointIndex } from './createZipPointIndex';
+import { createSpatialIndex, type SpatialIndex } from './createSpatialIndex';
 import { gazetteerFileSchema, type Town, type ZipCode } from './gazetteerFile';
-import { groupTowns } from './groupTowns';
+import { groupBy } from './groupBy';
 
 export interface Gazetteer {
   /** Sorted by `key`. */
@@ -15,12 +15,12 @@ export interface Gazetteer {
   /** Each list has the most prominent town first. */
   getTownsByState: () => Map<string, Town[]>;
   getTypoIndex: () => TypoIndex;
-  getZipPointIndex: () => ZipPointIndex;
+  getSpatialIndex: () => SpatialIndex;
 }
 
 function groupByState(towns: Town[]): Map<string, Town[]> {
   const rankedTowns = [...towns].sort((first, second) => second.prominence - first.prominence);
-  return groupTowns(rankedTowns, ({ stateCode }) => stateCode);
+  return groupBy(rankedTowns, ({ stateCode }) => stateCode);
 }
 
 /** `filePath` is the output of `npm run generate:gazetteer`. */
@@ -34,7 +34,7 @@ export function loadGazetteer(filePath: string): Gazetteer {
     foreignPlaceKeys: new Set(foreignPlaceKeys),
     getTownsByState: createLazyGetter(() => groupByState(towns)),
     getTypoIndex: createLazyGetter(() => createTypoIndex(towns)),
-    getZipPointIndex: createLazyGetter(() => createZipPointIndex(zipCodes)),
+    getSpatialIndex: createLazyGetter(() => createSpatialIndex(towns, zipCodes)),
   };
 }
 

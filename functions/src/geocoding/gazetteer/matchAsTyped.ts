@@ -1,21 +1,16 @@
+import type { Town } from './gazetteerFile';
 import { listStateInterpretations, type StateInterpretation } from './listStateInterpretations';
 import type { Gazetteer } from './loadGazetteer';
 import { getPrefixKeys } from './matchKey';
-import { findByKeyPrefix } from './sortedEntries';
+import { findByKey, findByKeyPrefix } from './sortedEntries';
 import { filterByState, toMatches, type TownMatch } from './townMatch';
 
-function findByName({ towns }: Gazetteer, words: string[]) {
-  const keys = getPrefixKeys(words);
-  const candidates = keys.flatMap((key) => findByKeyPrefix(towns, key));
-  return {
-    exactTowns: candidates.filter(({ key }) => keys.includes(key)),
-    prefixTowns: candidates.filter(({ key }) => !keys.includes(key)),
-  };
+function findByName({ towns }: Gazetteer, words: string[]): Town[] {
+  return getPrefixKeys(words).flatMap((key) => findByKey(towns, key));
 }
 
-function matchName(gazetteer: Gazetteer, words: string[]): TownMatch[] {
-  const { exactTowns, prefixTowns } = findByName(gazetteer, words);
-  return [...toMatches(exactTowns, 'name'), ...toMatches(prefixTowns, 'namePrefix')];
+function findByNamePrefix({ towns }: Gazetteer, words: string[]): Town[] {
+  return getPrefixKeys(words).flatMap((key) => findByKeyPrefix(towns, key));
 }
 
 function matchState(gazetteer: Gazetteer, stateCode: string): TownMatch[] {
@@ -29,12 +24,13 @@ export function matchInterpretation(
 ): TownMatch[] {
   if (townWords.length === 0) return isStateComplete ? matchState(gazetteer, stateCode) : [];
 
-  const { exactTowns, prefixTowns } = findByName(gazetteer, townWords);
-  const exactTownsInState = filterByState(exactTowns, stateCode);
-  if (!isStateComplete) return toMatches(exactTownsInState, 'nameAndStatePrefix');
+  const exactTowns = filterByState(findByName(gazetteer, townWords), stateCode);
+  if (!isStateComplete) return toMatches(exactTowns, 'nameAndStatePrefix');
+
+  const prefixTowns = filterByState(findByNamePrefix(gazetteer, townWords), stateCode);
   return [
-    ...toMatches(exactTownsInState, 'nameAndState'),
-    ...toMatches(filterByState(prefixTowns, stateCode), 'namePrefixAndState'),
+    ...toMatches(exactTowns, 'nameAndState'),
+    ...toMatches(prefixTowns, 'namePrefixAndState'),
   ];
 }
 
@@ -42,7 +38,8 @@ export function matchInterpretation(
 export function matchAsTyped(gazetteer: Gazetteer, words: string[]): TownMatch[] {
   const interpretations = listStateInterpretations(words);
   const matches = [
-    ...matchName(gazetteer, words),
+    ...toMatches(findByName(gazetteer, words), 'name'),
+    ...toMatches(findByNamePrefix(gazetteer, words), 'namePrefix'),
     ...interpretations.flatMap((interpretation) => matchInterpretation(gazetteer, interpretation)),
   ];
   if (matches.some(({ kind }) => kind === 'nameAndState')) {

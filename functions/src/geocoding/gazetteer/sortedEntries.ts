@@ -2,7 +2,7 @@ interface Entry {
   key: string;
 }
 
-/** Sorts after every character of a key. */
+const MIN_CHARACTER = '\u0000';
 const MAX_CHARACTER = '\uffff';
 
 export function compareKeys(first: Entry, second: Entry): number {
@@ -28,4 +28,9 @@ export function findByKeyPrefix<Item extends Entry>(entries: Item[], prefix: str
     findLowerBound(entries, prefix),
     findLowerBound(entries, prefix + MAX_CHARACTER),
   );
+}
+
+/** `entries` must be sorted with `compareKeys`. */
+export function findByKey<Item extends Entry>(entries: Item[], key: string): Item[] {
+  return entries.slice(findLowerBound(entries, key), findLowerBound(entries, key + MIN_CHARACTER));
 }
