@@ -1,4 +1,5 @@
 import { createFakeAirNow } from './airnow/createFakeAirNow';
+import { handleFakeCensusRequest } from './census/handleFakeCensusRequest';
 import { createFakeEpa } from './epa/createFakeEpa';
 import { loadEpaRows } from './epa/loadEpaRows';
 import { createFakeNws } from './nws/createFakeNws';
@@ -21,6 +22,7 @@ export function createFakeFetch(options: FakeFetchOptions = {}): typeof fetch {
     'services.arcgis.com': fakeEpa,
     'api.weather.gov': createFakeNws(getNow),
     'www.airnowapi.org': createFakeAirNow(getNow),
+    'geocoding.geo.census.gov': handleFakeCensusRequest,
   };
 
   return async (input, init) => {
