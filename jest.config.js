@@ -1,14 +1,6 @@
 const { createNativeProject } = require('./app/test/support/createNativeProject');
 
-const NODE_ESM_PACKAGES = [
-  'cheap-ruler',
-  'flatbush',
-  'flatqueue',
-  'geokdbush',
-  'kdbush',
-  'p-timeout',
-  'tinyqueue',
-];
+const NODE_ESM_PACKAGES = ['cheap-ruler', 'geokdbush', 'kdbush', 'p-timeout', 'tinyqueue'];
 
 process.env.METADATA_SERVER_DETECTION = 'none';
 // A zone with daylight saving time, so that local-time assertions hold on every machine.
