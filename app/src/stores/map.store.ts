@@ -1,0 +1,62 @@
+import { coordinatesSchema, roundCoordinates, type Coordinates, type Place } from '@waft/core';
+import { z } from 'zod';
+import { createStore } from 'zustand';
+import type { MapItem } from '@/utils/mapItem';
+import { DEFAULT_REPORT_FILTER, type ReportFilter } from '@/utils/reportFilter';
+
+/** The rounded center of the loaded area. The labels are null unless it came from a search. */
+export const areaCenterSchema = coordinatesSchema.extend({
+  label: z.string().nullable(),
+  /** `label` without a street address. */
+  publicLabel: z.string().nullable(),
+});
+
+export type AreaCenter = z.infer<typeof areaCenterSchema>;
+
+/** Each new object is one command to the map: fit the radius, zoom in, or clear a detail sheet. */
+export interface CameraTarget extends Coordinates {
+  framing: 'radius' | 'street' | 'selection';
+}
+
+interface MapState {
+  center: AreaCenter | null;
+  cameraTarget: CameraTarget | null;
+  /** One item opens its detail sheet; several open a list. */
+  selectedItems: MapItem[];
+  reportFilter: ReportFilter;
+}
+
+export function createUnlabeledCenter(coordinates: Coordinates): AreaCenter {
+  return { ...roundCoordinates(coordinates), label: null, publicLabel: null };
+}
+
+export function createPlaceCenter(place: Place): AreaCenter {
+  const publicLabel = place.kind === 'address' ? (place.localityLabel ?? null) : place.label;
+  return { ...roundCoordinates(place), label: place.label, publicLabel };
+}
+
+export function createMapStore(initialCenter: AreaCenter | null) {
+  const store = createStore<MapState>(() => ({
+    center: initialCenter,
+    cameraTarget: initialCenter && { ...initialCenter, framing: 'radius' },
+    selectedItems: [],
+    reportFilter: DEFAULT_REPORT_FILTER,
+  }));
+
+  return {
+    ...store,
+    showArea: (center: AreaCenter) =>
+      store.setState({ center, cameraTarget: { ...center, framing: 'radius' }, selectedItems: [] }),
+    selectItems: (selectedItems: MapItem[]) => {
+      const [item] = selectedItems;
+      if (item)
+        store.setState({
+          selectedItems,
+          cameraTarget: { lat: item.lat, lon: item.lon, framing: 'selection' },
+        });
+    },
+    clearSelection: () => store.setState({ selectedItems: [] }),
+    changeReportFilter: (changes: Partial<ReportFilter>) =>
+      store.setState(({ reportFilter }) => ({ reportFilter: { ...reportFilter, ...changes } })),
+  };
+}

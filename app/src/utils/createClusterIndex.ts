@@ -1,0 +1,87 @@
+import type { BoundingBox } from '@waft/core';
+import Supercluster from 'supercluster';
+import type { MapItem, MapLayer } from './mapItem';
+import { createItemPin, getClusterLabel, getPinKind, type Pin, type PinKind } from './pin';
+
+const TILE_SIZE = 256;
+/** Items that still overlap at this zoom stay one cluster, which opens a list. */
+export const MAX_CLUSTER_ZOOM = 17;
+
+/** The pin limits leave room under 150 markers for the center marker and the selected pin. */
+const LAYER_OPTIONS: Record<MapLayer, { radius: number; maxPinCount: number; mixedKind: PinKind }> =
+  {
+    report: { radius: 44, maxPinCount: 60, mixedKind: 'mixed_reports' },
+    facility: { radius: 40, maxPinCount: 55, mixedKind: 'other' },
+    site: { radius: 64, maxPinCount: 30, mixedKind: 'mixed_sites' },
+  };
+
+export interface IndexedPin extends Pin {
+  getItems: () => MapItem[];
+  /** Returns the zoom at which a cluster splits. */
+  getExpansionZoom: () => number;
+}
+
+export function createClusterIndex(layer: MapLayer, items: MapItem[]) {
+  const { radius, maxPinCount, mixedKind } = LAYER_OPTIONS[layer];
+  const index = new Supercluster<{ item: MapItem }, { kind: PinKind }>({
+    radius,
+    extent: TILE_SIZE,
+    maxZoom: MAX_CLUSTER_ZOOM,
+    map: ({ item }) => ({ kind: getPinKind(item) }),
+    reduce: (cluster, { kind }) => {
+      if (cluster.kind !== kind) cluster.kind = mixedKind;
+    },
+  }).load(
+    items.map((item) => ({
+      type: 'Feature',
+      properties: { item },
+      geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
+    })),
+  );
+
+  /** Keeps the order of `items`. */
+  function getClusterItems(clusterId: number): MapItem[] {
+    const members = new Set(
+      index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.item),
+    );
+    return items.filter((item) => members.has(item));
+  }
+
+  function createPin({
+    properties,
+    geometry,
+  }: ReturnType<typeof index.getClusters>[number]): IndexedPin {
+    if ('item' in properties) {
+      const { item } = properties;
+      return { ...createItemPin(item), getItems: () => [item], getExpansionZoom: () => Infinity };
+    }
+    const { kind, cluster_id: clusterId, point_count: itemCount } = properties;
+    const [lon = 0, lat = 0] = geometry.coordinates;
+    return {
+      id: [kind, lat, lon, itemCount].join(':'),
+      layer,
+      kind,
+      lat,
+      lon,
+      itemCount,
+      isPending: false,
+      label: getClusterLabel(layer, itemCount),
+      getItems: () => getClusterItems(clusterId),
+      getExpansionZoom: () => index.getClusterExpansionZoom(clusterId),
+    };
+  }
+
+  /** Over the layer's pin limit, it clusters as for a lower zoom, and so drops no item. */
+  function getPins({ west, south, east, north }: BoundingBox, zoom: number): IndexedPin[] {
+    let clusterZoom = Math.min(Math.round(zoom), MAX_CLUSTER_ZOOM);
+    let features = index.getClusters([west, south, east, north], clusterZoom);
+    while (features.length > maxPinCount && clusterZoom > 0) {
+      clusterZoom -= 1;
+      features = index.getClusters([west, south, east, north], clusterZoom);
+    }
+    // Reordered markers can disappear on iOS, so the order depends on the id alone.
+    return features.map(createPin).sort((first, second) => (first.id < second.id ? -1 : 1));
+  }
+
+  return { getPins };
+}
