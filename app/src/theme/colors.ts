@@ -4,7 +4,10 @@ const LIGHT_COLORS = {
   canvas: '#F7F8FA',
   card: '#FFFFFF',
   raised: '#FFFFFF',
+  inset: '#F3F4F6',
   border: '#E5E7EB',
+  control: '#98A2B3',
+  scrim: '#00000073',
   primary: '#111827',
   secondary: '#667085',
   accent: '#10B981',
@@ -32,8 +35,11 @@ const DARK_COLORS: ThemeColors = {
   surface: '#1F2937',
   canvas: '#111827',
   card: '#1F2937',
-  raised: '#374151',
+  raised: '#4B5563',
+  inset: '#2A3441',
   border: '#374151',
+  control: '#6B7280',
+  scrim: '#000000A6',
   primary: '#F9FAFB',
   secondary: '#9CA3AF',
   link: '#34D399',
@@ -47,7 +53,7 @@ const DARK_COLORS: ThemeColors = {
   windTint: '#2B4A7E',
 };
 
-/** `surface` is an inset on `background`; `card` is a group on `canvas`. */
+/** `surface` sits on `background`, `card` on `canvas`, and `inset` on any of them. */
 export const THEME_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 export type ColorScheme = keyof typeof THEME_COLORS;
@@ -61,6 +67,7 @@ export const PIN_COLORS = {
   site: '#3730A3',
   siteTint: '#E0E7FF',
   outline: '#FFFFFF',
+  ring: '#8A94A6',
   badge: '#111827',
   selectionHalo: '#10B98147',
 };

@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Coordinates } from '@waft/core';
+import { View } from 'react-native';
+import { LayerPlaceholder } from '@/components/layout/LayerPlaceholder';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { useWindHistory } from '@/hooks/useWindHistory';
+import { formatCount, formatPercent } from '@/utils/formatNumber';
+import { formatDateTime } from '@/utils/formatTime';
+import { buildWindRose, type WindRoseData } from '@/utils/windHistory';
+import { WindRose } from './WindRose';
+
+function ShareFigure({ share, label }: { share: number; label: string }) {
+  return (
+    <View accessible>
+      <Text size="lg" weight="semibold">
+        {formatPercent(share)}
+      </Text>
+      <Text size="sm" color="secondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function WindStatistics({ rose }: { rose: WindRoseData }) {
+  const { prevailingSector } = rose;
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="gap-2">
+          {prevailingSector.share > 0 && (
+            <ShareFigure
+              share={prevailingSector.share}
+              label={`from ${prevailingSector.compassPoint}`}
+            />
+          )}
+          <ShareFigure share={rose.calmShare} label="calm" />
+          {rose.variableShare > 0 && <ShareFigure share={rose.variableShare} label="variable" />}
+        </View>
+        <WindRose rose={rose} />
+      </View>
+      <Text size="xs" color="secondary">
+        {formatCount(rose.hourCount, 'hourly reading')}, {formatDateTime(rose.startMs)} to{' '}
+        {formatDateTime(rose.endMs)}. Data from the National Weather Service.
+      </Text>
+    </>
+  );
+}
+
+export function WindHistorySection({ center }: { center: Coordinates }) {
+  // The tab stays mounted, and must not load a week of wind for each area that the map visits.
+  const history = useWindHistory(useIsFocused() ? center : null);
+  return (
+    <View className="gap-2 border-t border-border pt-4">
+      <SectionTitle title="Where it blew from this week" />
+      {history.data?.length ? (
+        <WindStatistics rose={buildWindRose(history.data)} />
+      ) : (
+        <LayerPlaceholder title="Wind history" layer={history} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { LAYER_TITLES } from '@/content/mapLabels';
+import { getItemLayer, useAreaData } from '@/hooks/useAreaData';
+import { MAP_LAYERS } from '@/utils/mapItem';
+import { RetryMapChip } from './MapChip';
+
+export function FailedLayerChips() {
+  const areaData = useAreaData();
+  const failedLayers = MAP_LAYERS.filter((layer) => getItemLayer(areaData, layer).hasFailed);
+  if (failedLayers.length === 0) return null;
+
+  return (
+    <View pointerEvents="box-none" className="flex-row flex-wrap gap-x-2 px-4">
+      {failedLayers.map((layer) => (
+        <RetryMapChip
+          key={layer}
+          label={`${LAYER_TITLES[layer]} Unavailable`}
+          onRetry={getItemLayer(areaData, layer).retry}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { CountBadge } from '@/components/pins/CountBadge';
+import { PinIcon } from '@/components/pins/PinIcon';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { Pin } from '@/utils/pin';
+import { MARKER_Z_INDEXES } from './markerZIndexes';
+
+const ITEM_MARKER_SIZE = 44;
+const CLUSTER_MARKER_SIZE = 52;
+const ICON_SIZES = { report: 36, facility: 30, site: 32 };
+const PENDING_OPACITY = 0.6;
+
+interface PinMarkerProps {
+  pin: Pin;
+  onPress: (pinId: string) => void;
+}
+
+/** `pin.id` encodes the pin's appearance, so a pin that is equal by id needs no render. */
+function arePropsEqual(previous: PinMarkerProps, next: PinMarkerProps): boolean {
+  return previous.pin.id === next.pin.id && previous.onPress === next.onPress;
+}
+
+export const PinMarker = memo(function PinMarker({ pin, onPress }: PinMarkerProps) {
+  const { Marker } = useRuntime().dependencies.map;
+  const isCluster = pin.itemCount > 1;
+  const size = isCluster ? CLUSTER_MARKER_SIZE : ITEM_MARKER_SIZE;
+
+  return (
+    <Marker
+      lat={pin.lat}
+      lon={pin.lon}
+      size={size}
+      zIndex={MARKER_Z_INDEXES[pin.layer]}
+      accessibilityLabel={pin.label}
+      onPress={() => onPress(pin.id)}
+    >
+      <View
+        className="items-center justify-center"
+        style={{ width: size, height: size, opacity: pin.isPending ? PENDING_OPACITY : 1 }}
+      >
+        <PinIcon kind={pin.kind} size={ICON_SIZES[pin.layer]} />
+        {isCluster && <CountBadge count={pin.itemCount} />}
+      </View>
+    </Marker>
+  );
+}, arePropsEqual);

@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+import type { MapSurfaceProps } from '@/dependencies/MapComponents';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTheme } from '@/hooks/useTheme';
+
+/** The injected map, in the user's map style and color scheme. */
+export function ThemedMapSurface(props: Omit<MapSurfaceProps, 'mapStyle' | 'colorScheme'>) {
+  const { stores, dependencies } = useRuntime();
+  const { Surface } = dependencies.map;
+  const { colorScheme } = useTheme();
+  const mapStyle = useStore(stores.settings, (state) => state.mapStyle);
+  return <Surface mapStyle={mapStyle} colorScheme={colorScheme} {...props} />;
+}

@@ -1,0 +1,94 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { Coordinates } from '@waft/core';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
+import type { Camera } from '@/dependencies/MapComponents';
+import { createUnlabeledCenter, type CameraTarget } from '@/stores/map.store';
+import {
+  getContinentalCamera,
+  getRadiusCamera,
+  shiftCameraSouth,
+  shouldReloadArea,
+  STREET_ZOOM,
+} from '@/utils/camera';
+import { useMapCamera } from './useMapCamera';
+import { useStores } from './useRuntime';
+
+const RELOAD_DEBOUNCE_MS = 600;
+
+interface MapGeometry {
+  /** The height in pt of the map between its overlays. */
+  visibleHeight: number;
+  /** How far in pt above the camera center a selected pin must be to clear its sheet. */
+  selectionOffset: number;
+}
+
+/** Moves the home map's camera for the map store, and reloads the area after the user pans. */
+export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
+  const stores = useStores();
+  const { width } = useWindowDimensions();
+  const cameraTarget = useStore(stores.map, (state) => state.cameraTarget);
+  const radiusMiles = useStore(stores.settings, (state) => state.radiusMiles);
+
+  function getAreaCamera(center: Coordinates): Camera {
+    return getRadiusCamera(center, radiusMiles, Math.min(width, visibleHeight));
+  }
+
+  const { camera, moveCamera, surfaceProps } = useMapCamera(() =>
+    cameraTarget ? getAreaCamera(cameraTarget) : getContinentalCamera(width),
+  );
+
+  // Moves that the app makes, such as to a selected pin, must not reload the area.
+  const lastAppCameraRef = useRef<Camera | null>(null);
+  const reloadAfterPan = useDebouncedCallback((idleCamera: Camera) => {
+    const { center } = stores.map.getState();
+    // Offline, a pan keeps the cached area rather than replacing it with an empty one.
+    if (center && !onlineManager.isOnline()) return;
+    if (shouldReloadArea(idleCamera, [center, lastAppCameraRef.current])) {
+      lastAppCameraRef.current = null;
+      stores.map.setState({ center: createUnlabeledCenter(idleCamera) });
+    }
+  }, RELOAD_DEBOUNCE_MS);
+
+  const moveWithoutReload = useLatestCallback((target: Camera) => {
+    reloadAfterPan.cancel();
+    lastAppCameraRef.current = target;
+    moveCamera(target);
+  });
+
+  const showTarget = useEffectEvent(({ lat, lon, framing }: CameraTarget) => {
+    const areaCamera = getAreaCamera({ lat, lon });
+    if (framing === 'radius') return moveWithoutReload(areaCamera);
+    if (framing === 'street')
+      return moveWithoutReload({ lat, lon, zoom: Math.max(camera.zoom, STREET_ZOOM) });
+    moveWithoutReload(
+      shiftCameraSouth(
+        { lat, lon, zoom: Math.max(camera.zoom, areaCamera.zoom - 1) },
+        selectionOffset,
+      ),
+    );
+  });
+
+  useEffect(() => {
+    const { center } = stores.map.getState();
+    if (center) showTarget({ ...center, framing: 'radius' });
+  }, [radiusMiles, stores]);
+
+  useEffect(() => {
+    if (cameraTarget) showTarget(cameraTarget);
+  }, [cameraTarget]);
+
+  function handleCameraIdle(idleCamera: Camera) {
+    surfaceProps.onCameraIdle(idleCamera);
+    reloadAfterPan(idleCamera);
+  }
+
+  return {
+    camera,
+    moveWithoutReload,
+    surfaceProps: { ...surfaceProps, onCameraIdle: handleCameraIdle },
+  };
+}

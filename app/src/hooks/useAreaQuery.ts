@@ -1,0 +1,42 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { MINUTE_MS, SECOND_MS, type RequestOf, type ResponseOf } from '@waft/core';
+import { useEffect, useRef } from 'react';
+import { getRefusalReason } from '@/services/api.service';
+import { saveCachedLayer, type LayerName } from '@/services/areaCache.service';
+import { buildQuery, getStaleTimeMs } from '@/services/queries';
+import { useRuntime } from './useRuntime';
+import { useSaveErrorHandler } from './useSaveErrorHandler';
+
+const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
+function getRefetchIntervalMs(name: LayerName, error: Error | null): number | false {
+  if (!error) return Math.max(getStaleTimeMs(name), MIN_REFRESH_INTERVAL_MS);
+  return getRefusalReason(error) === null && RETRY_INTERVAL_MS;
+}
+
+/** Loads one layer of the current area, keeps it fresh and writes it to the offline cache. */
+export function useAreaQuery<Name extends LayerName>(
+  name: Name,
+  request: RequestOf<Name> | null,
+): UseQueryResult<ResponseOf<Name>> {
+  const { api } = useRuntime();
+  const handleSaveError = useSaveErrorHandler();
+  const query = useQuery({
+    ...buildQuery(api, name, request),
+    placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) => getRefetchIntervalMs(name, state.error),
+    refetchOnReconnect: 'always',
+  });
+
+  const response = query.isPlaceholderData ? undefined : query.data;
+  const loadedAtMs = query.dataUpdatedAt;
+  const cachedAtMsRef = useRef(loadedAtMs);
+  useEffect(() => {
+    if (!request || !response || cachedAtMsRef.current === loadedAtMs) return;
+    cachedAtMsRef.current = loadedAtMs;
+    saveCachedLayer(name, { request, response, loadedAtMs }).catch(handleSaveError);
+  }, [name, request, response, loadedAtMs, handleSaveError]);
+
+  return query;
+}

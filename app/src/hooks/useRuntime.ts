@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import type { Runtime } from '@/services/loadRuntime';
+import type { Stores } from '@/stores/loadStores';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeProvider ancestor.');
+  return runtime;
+}
+
+export function useStores(): Stores {
+  return useRuntime().stores;
+}

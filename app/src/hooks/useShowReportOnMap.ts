@@ -1,0 +1,30 @@
+import { getDistanceMiles, getReportCoordinates } from '@waft/core';
+import { useRootNavigation } from '@/navigation/routes';
+import { createUnlabeledCenter } from '@/stores/map.store';
+import type { OwnReport } from '@/stores/ownReports.store';
+import { DEFAULT_REPORT_FILTER } from '@/utils/reportFilter';
+import { useStores } from './useRuntime';
+import { useSettings } from './useSettings';
+
+/** Opens the Map tab on an own report, and clears the filters that would hide its pin. */
+export function useShowReportOnMap() {
+  const navigation = useRootNavigation();
+  const { map } = useStores();
+  const { settings, changeSettings } = useSettings();
+
+  return function showReportOnMap(report: OwnReport) {
+    const coordinates = getReportCoordinates(report);
+    const { center } = map.getState();
+    const isInArea =
+      center !== null && getDistanceMiles(center, coordinates) <= settings.radiusMiles;
+
+    if (!settings.showReports) changeSettings(() => ({ showReports: true }));
+    map.setState({
+      center: isInArea ? center : createUnlabeledCenter(coordinates),
+      cameraTarget: { ...coordinates, framing: 'street' },
+      selectedItems: [],
+      reportFilter: DEFAULT_REPORT_FILTER,
+    });
+    navigation.popTo('Tabs', { screen: 'Map' });
+  };
+}
