@@ -1,1 +1,9 @@
 declare module '*.css';
+
+// The package's own declaration file is empty.
+declare module 'nativewind/preset' {
+  import type { Config } from 'tailwindcss';
+
+  const preset: Config;
+  export default preset;
+}

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@waft/app/config/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
