@@ -1,7 +1,7 @@
 import type { RequestOf, ResponseOf } from '@waft/core';
 import { z } from 'zod';
 import type { CachePolicy } from './client/createSourceCache';
-import { resolveOrNull } from './client/SourceError';
+import { catchSourceError, resolveOrNull, SourceError } from './client/SourceError';
 import { EPA_CACHE_LIFETIME, getAreaCell } from './epa/areaCache';
 import { resolveLayer, SOURCE_DEADLINE_MS } from './resolveLayer';
 import { selectWithinRadius } from './selectWithinRadius';
@@ -35,11 +35,16 @@ export function listSites(
 
     // The join follows the cache, so that a failure of the NPL layer is not stored with the cell.
     const [cleanups, nplStatuses] = await Promise.all([
-      getCached(CLEANUP_CACHE, key, () => fetchCleanups(fetchJson, circle, signal)),
+      catchSourceError(
+        getCached(CLEANUP_CACHE, key, () => fetchCleanups(fetchJson, circle, signal)),
+      ),
       resolveOrNull(
         getCached(NPL_STATUS_CACHE, 'national', () => fetchNplStatuses(fetchJson, signal)),
       ),
     ]);
+    // Thrown after both loads end, since Cloud Functions suspends work that outlives the response.
+    if (cleanups instanceof SourceError) throw cleanups;
+
     const sites = selectSites(cleanups.value, nplStatuses?.value ?? null);
     return {
       status: 'ok',

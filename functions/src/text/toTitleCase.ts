@@ -1,17 +1,25 @@
 // prettier-ignore
 const ACRONYMS = new Set([
-  'NE', 'SE', 'II', 'III', 'IV', 'VI', 'VII', 'US', 'USA', 'PO', 'IH',
-  'AFB', 'CAFO', 'EPA', 'ISD', 'MSA', 'MUD', 'POTW', 'PUD', 'USAF', 'USDA', 'USDOE', 'WCID',
+  // Addresses and numerals
+  'NE', 'SE', 'PO', 'IH', 'II', 'III', 'IV', 'VI', 'VII',
+  // Government
+  'AFB', 'EPA', 'ISD', 'NASA', 'NREL', 'US', 'USA', 'USAF', 'USARMY', 'USDA', 'USDOE', 'USDOI',
+  'USDOT', 'USEPA', 'USN', 'USNAVY',
+  // Utilities, industry and contaminants
+  'CAFO', 'DBA', 'HMA', 'MUD', 'NRDA', 'PCE', 'POTW', 'PUD', 'TCE', 'UD', 'VOC', 'WCID',
+  // Companies
+  'ABC', 'ADM', 'AK', 'ATI', 'BASF', 'BFI', 'GAF', 'GE', 'IBM', 'ITT', 'KOA', 'RCA', 'USG', 'USS',
 ]);
 
 /** Every other word without a vowel is taken for an acronym. */
 // prettier-ignore
 const ABBREVIATIONS_WITHOUT_VOWEL = new Set([
-  'BLDG', 'BLVD', 'CT', 'CTR', 'DR', 'FT', 'HTS', 'JR', 'LN', 'LTD', 'MFG', 'MGMT', 'MR', 'MRS',
-  'MT', 'MTN', 'PL', 'PLT', 'PLZ', 'RD', 'SQ', 'ST', 'SVC', 'SVCS', 'TRL', 'TWP',
+  'BLDG', 'BLVD', 'CRK', 'CT', 'CTR', 'CV', 'DR', 'FT', 'HTS', 'JCT', 'JR', 'JT', 'LDFL', 'LN',
+  'LNDFLL', 'LTD', 'MFG', 'MGMT', 'MR', 'MRS', 'MT', 'MTN', 'MTRLS', 'PL', 'PLT', 'PLZ', 'PT',
+  'RD', 'SGT', 'SQ', 'ST', 'SVC', 'SVCS', 'TRL', 'TWP',
 ]);
 
-const MINOR_WORDS = new Set(['AND', 'AT', 'BY', 'FOR', 'OF', 'ON', 'THE', 'TO']);
+const MINOR_WORDS = new Set(['AND', 'AT', 'BY', 'FOR', 'IN', 'OF', 'ON', 'THE', 'TO']);
 
 const WORD_PATTERN = /[\p{L}\d]+(?:['’]S\b)?/gu;
 const ORDINAL_PATTERN = /^\d+(ST|ND|RD|TH)$/;
@@ -25,8 +33,9 @@ function capitalizeWord(word: string): string {
   return word.charAt(0) + word.slice(1).toLowerCase();
 }
 
-function convertWord(word: string, offset: number): string {
-  if (ORDINAL_PATTERN.test(word) || (offset > 0 && MINOR_WORDS.has(word))) {
+function convertWord(word: string, offset: number, text: string): string {
+  const continuesPhrase = /[\p{L}\d.] $/u.test(text.slice(0, offset));
+  if (ORDINAL_PATTERN.test(word) || (continuesPhrase && MINOR_WORDS.has(word))) {
     return word.toLowerCase();
   }
   if (isAcronym(word)) return word;

@@ -79,15 +79,9 @@ function listPollutants(
   });
 }
 
-function removeLagging<Item extends { observedAt: string | null }>(
-  items: Item[],
-  reference: OverallAqi | undefined,
-): Item[] {
-  if (!reference) return items;
-  return items.filter(
-    ({ observedAt }) =>
-      observedAt === null ||
-      differenceInMilliseconds(reference.observedAt, observedAt) < MAX_LAG_MS,
+function isLagging(time: string, reference: OverallAqi | undefined): boolean {
+  return (
+    reference !== undefined && differenceInMilliseconds(reference.observedAt, time) >= MAX_LAG_MS
   );
 }
 
@@ -98,8 +92,12 @@ export function buildAirQuality(
   tileConcentrations: Concentration[],
 ): AirQuality | null {
   const selected = selectConcentrations(point, cellReadings, tileConcentrations);
-  const readings = removeLagging(cellReadings, getMonitorAqi(selected));
-  const concentrations = removeLagging(selected, findHighestAqi(readings));
+  const readings = cellReadings.filter(
+    ({ observedAt, fetchedAt }) => !isLagging(observedAt ?? fetchedAt, getMonitorAqi(selected)),
+  );
+  const concentrations = selected.filter(
+    ({ observedAt }) => !isLagging(observedAt, findHighestAqi(readings)),
+  );
 
   const overallAqi = getReportedAqi(readings, concentrations) ?? getMonitorAqi(concentrations);
   if (!overallAqi) return null;

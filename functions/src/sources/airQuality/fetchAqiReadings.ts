@@ -23,7 +23,9 @@ const rowSchema = z.object({
 export const aqiReadingSchema = z.object({
   pollutantCode: pollutantCodeSchema,
   aqi: z.int(),
+  /** Null when AirNow's time label is unusable. `fetchedAt` is then its upper bound. */
   observedAt: timestampSchema.nullable(),
+  fetchedAt: timestampSchema,
   monitorId: z.string().nullable(),
   monitorName: z.string().nullable(),
   agency: z.string().nullable(),
@@ -43,6 +45,7 @@ export async function fetchAqiReadings(
     pollutantCode: row.parameterName,
     aqi: row.nowcastAQI,
     observedAt: parseObservationTime(row, lon, options.now),
+    fetchedAt: options.now.toISOString(),
     monitorId: row.siteID,
     monitorName: row.siteName,
     agency: row.reportingAgency,

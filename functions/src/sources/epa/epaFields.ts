@@ -4,6 +4,7 @@ import { z } from 'zod';
 /** EPA writes a blank as null, `""` or spaces, and an id or a code as a string or a number. */
 export const textFieldSchema = z.union([z.string(), z.number(), z.null()]).transform((value) =>
   String(value ?? '')
+    .replaceAll('&amp;', '&')
     .replace(/\s+/g, ' ')
     .trim(),
 );

@@ -34,15 +34,20 @@ const OTHER_PREFIXES = {
 };
 const WASTE_PREFIXES = { naics: ['5622'], sic: ['4953'] };
 const CONSTRUCTION_PREFIXES = { naics: ['23'], sic: ['15', '16', '17'] };
+const HOUSEHOLD_PREFIXES = { naics: ['814'], sic: ['88'] };
+/** NAICS 999999 and SIC 9999 mean "unclassified". */
+const FILLER_PREFIX = '9999';
 /** Soft drinks and ice are in SIC 20 but have no odor. */
 const ODORLESS_SIC_CODES = ['2086', '2097'];
 
-const LANDFILL_NAME_PATTERN = /\bLANDFILL\b/i;
+const LANDFILL_NAME_PATTERN = /\b(LANDFILL|LDFL)\b/i;
+/** `STP` (sewage treatment plant) counts only as the last word: road projects also use it. */
 const WASTEWATER_NAME_PATTERN =
-  /\b(WWTP|WWTF|WASTEWATER TREATMENT|SEWAGE TREATMENT|WATER RECLAMATION)\b/i;
+  /\b(WWTP|WWTF|WPCP|STP$|WASTEWATER TREATMENT|SEWAGE TREATMENT|WATER RECLAMATION)\b/i;
 const SEWER_NETWORK_NAME_PATTERN =
   /\b(MS4|CSO|COLLECTION SYSTEM|LIFT STATION|PUMP STATION|INTERCEPTOR|FORCE MAIN)\b/i;
-const PRIVATE_HOME_NAME_PATTERN = /\b(SRSTP|SFTF|RESIDENCE)\b/i;
+/** Includes the abbreviations of single-residence and small-flow treatment plants. */
+const PRIVATE_HOME_NAME_PATTERN = /\b(SR ?STP|RES STP|SFTF|RESIDENCE|SINGLE.FAMILY)\b/i;
 
 function hasPrefix(code: string, prefixes: readonly string[]): boolean {
   return prefixes.some((prefix) => code.startsWith(prefix));
@@ -55,12 +60,17 @@ function hasAnyCode({ naicsCodes, sicCodes }: Industry, prefixes: Omit<CodeRule,
   );
 }
 
-function isConstructionPermit({ naicsCodes, sicCodes }: Industry): boolean {
+function isConstructionPermit(industry: Industry): boolean {
+  const { naics, sic } = CONSTRUCTION_PREFIXES;
   return (
-    naicsCodes.length + sicCodes.length > 0 &&
-    naicsCodes.every((code) => hasPrefix(code, CONSTRUCTION_PREFIXES.naics)) &&
-    sicCodes.every((code) => hasPrefix(code, CONSTRUCTION_PREFIXES.sic))
+    hasAnyCode(industry, CONSTRUCTION_PREFIXES) &&
+    industry.naicsCodes.every((code) => hasPrefix(code, [...naics, FILLER_PREFIX])) &&
+    industry.sicCodes.every((code) => hasPrefix(code, [...sic, FILLER_PREFIX]))
   );
+}
+
+function isPrivateHome(industry: Industry): boolean {
+  return PRIVATE_HOME_NAME_PATTERN.test(industry.name) || hasAnyCode(industry, HOUSEHOLD_PREFIXES);
 }
 
 function findCategory(industry: Industry): FacilityCategory | null {
@@ -80,11 +90,9 @@ function findCategory(industry: Industry): FacilityCategory | null {
 
 /** Returns null for a facility that must not become a pin. */
 export function classifyFacility(industry: Industry): FacilityCategory | null {
-  if (isConstructionPermit(industry)) return null;
+  if (isConstructionPermit(industry) || isPrivateHome(industry)) return null;
   const category = findCategory(industry);
-  const isExcluded =
-    category === 'wastewater' &&
-    (SEWER_NETWORK_NAME_PATTERN.test(industry.name) ||
-      PRIVATE_HOME_NAME_PATTERN.test(industry.name));
-  return isExcluded ? null : category;
+  const isSewerNetwork =
+    category === 'wastewater' && SEWER_NETWORK_NAME_PATTERN.test(industry.name);
+  return isSewerNetwork ? null : category;
 }

@@ -16,7 +16,7 @@ const LIKE_PATTERNS_BY_FIELD = {
     '02%', '% 02%', '20%', '% 20%', '%495%', '%26_1%', '%2911%', '%295%', '%286%', '%287%',
     '%2491%', '%3111%', '%3312%',
   ],
-  FAC_NAME: ['%WWT%', '%WASTEWATER T%', '%SEWAGE T%', '%WATER RECL%', '%LANDFILL%'],
+  FAC_NAME: ['%WWT%', '%WPCP%', '%STP', '%WASTEWATER%', '%SEWAGE%', '%WATER RECL%', '%LANDFILL%', '%LDFL%'],
 };
 
 function buildWhere(formatField: (field: string) => string): string {

@@ -1,8 +1,11 @@
-import type { Facility } from '@waft/core';
+import { getDistanceMiles, METERS_PER_MILE, type Facility } from '@waft/core';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-const MAX_DUPLICATE_DISTANCE_KM = 0.2;
+const MAX_DUPLICATE_DISTANCE_KM = 0.5;
+const MAX_SIMILAR_NAME_DISTANCE_METERS = 200;
+/** Captures the house number and the first word of the street that is not a direction. */
+const STREET_PATTERN = /^([1-9]\d*) (?:(?:[NSEW]{1,2}|North|South|East|West)\.? )?(\w+)/;
 
 /** Words that two unrelated neighbors of one category can share. */
 // prettier-ignore
@@ -16,19 +19,21 @@ const GENERIC_WORDS = new Set([
   'stp', 'mud', 'landfill', 'farm', 'farms', 'dairy', 'ranch', 'paper', 'mill', 'mills',
   'rendering', 'refinery', 'refining', 'asphalt', 'paving', 'roofing', 'brewery', 'brewing',
   'distillery', 'distilling', 'winery', 'food', 'foods', 'meat', 'meats', 'packing', 'processing',
-  'bakery', 'baking', 'coffee', 'roasters', 'roasting',
+  'bakery', 'baking', 'coffee', 'roasters', 'roasting', 'mhp', 'wcid', 'plt',
 ]);
 
-function extractWords(text: string): string[] {
-  return text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
-}
-
 function getDistinctiveWords({ name }: Facility): string[] {
-  return extractWords(name).filter((word) => !GENERIC_WORDS.has(word));
+  const words = name.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+  return words.filter((word) => !GENERIC_WORDS.has(word));
 }
 
-function isSamePlant(facility: Facility, neighbor: Facility): boolean {
-  if (facility.category !== neighbor.category) return false;
+/** "MUD 155 WWTP" and "MUD 156 WWTP" are two plants. */
+function hasDifferentNumber(facility: Facility, neighbor: Facility): boolean {
+  const [first, second] = [facility, neighbor].map(({ name }) => /\d+/.exec(name)?.[0]);
+  return first !== undefined && second !== undefined && first !== second;
+}
+
+function hasSimilarName(facility: Facility, neighbor: Facility): boolean {
   const neighborWords = getDistinctiveWords(neighbor);
   return (
     facility.name === neighbor.name ||
@@ -36,9 +41,26 @@ function isSamePlant(facility: Facility, neighbor: Facility): boolean {
   );
 }
 
+function hasSameStreetAddress(facility: Facility, neighbor: Facility): boolean {
+  const [first, second] = [facility, neighbor].map(({ address }) =>
+    STREET_PATTERN.exec(address)?.slice(1).join(' '),
+  );
+  return first !== undefined && first === second;
+}
+
+function isSamePlant(facility: Facility, neighbor: Facility): boolean {
+  if (facility.category !== neighbor.category) return false;
+  if (hasDifferentNumber(facility, neighbor)) return false;
+  const distanceMeters = getDistanceMiles(facility, neighbor) * METERS_PER_MILE;
+  return (
+    hasSameStreetAddress(facility, neighbor) ||
+    (distanceMeters <= MAX_SIMILAR_NAME_DISTANCE_METERS && hasSimilarName(facility, neighbor))
+  );
+}
+
 /**
- * One plant can have several registry ids. Merges facilities of one category within 200 m whose
- * names share a distinctive word. The lowest id remains, with the programs of all.
+ * One plant can have several registry ids. Merges nearby facilities of one category that share a
+ * street address or a distinctive word of the name. The lowest id remains, with all the programs.
  */
 export function mergeDuplicateFacilities(facilities: readonly Facility[]): Facility[] {
   const sorted = facilities.toSorted((first, second) => first.id.localeCompare(second.id));

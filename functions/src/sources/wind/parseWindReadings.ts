@@ -4,6 +4,8 @@ import { compareByObservedAt } from '../compareByObservedAt';
 import { parseRows } from '../parseRows';
 
 const MPH_FACTORS_BY_UNIT = { 'km_h-1': 1000 / METERS_PER_MILE, 'm_s-1': 3600 / METERS_PER_MILE };
+/** Above the strongest surface wind on record, in either unit. */
+const MAX_SPEED_VALUE = 500;
 /** Rejected, questioned and bad. */
 const FAILED_QUALITY_FLAGS = ['X', 'Q', 'B'];
 
@@ -14,7 +16,7 @@ const observationSchema = z.object({
   properties: z.object({
     timestamp: timestampSchema,
     windSpeed: z.object({
-      value: z.number().nonnegative().nullable(),
+      value: z.number().min(0).max(MAX_SPEED_VALUE).nullable(),
       unitCode: codeSchema.pipe(z.enum(['km_h-1', 'm_s-1'])),
       qualityControl: codeSchema.nullish(),
     }),
