@@ -39,6 +39,7 @@ function renderMap(props = {}) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllMocks());
 
 test('calls onReady once when the native event repeats', () => {
   const onReady = jest.fn();
@@ -113,6 +114,26 @@ test('animates the camera when durationMs is positive', () => {
   renderMap().moveCamera(CAMERA, 300);
 
   expect(animateCamera).toHaveBeenCalledWith(GOOGLE_CAMERA, { duration: 300 });
+});
+
+describe('when the camera stops during an animation', () => {
+  const TARGET = { lat: 0, lon: -100, zoom: 3 };
+
+  test.each([
+    ['jumps to the target after a cancellation', -80, false, 1],
+    ['stays where a gesture left it', -80, true, 0],
+    ['stays at the target', TARGET.lon, false, 0],
+  ])('%s', (_title, longitude, isGesture, expectedCallCount) => {
+    jest.spyOn(MapView.prototype, 'animateCamera').mockImplementation();
+    const setCamera = jest.spyOn(MapView.prototype, 'setCamera').mockImplementation();
+    renderMap().moveCamera(TARGET, 300);
+    fireMapEvent('layout', { layout: { width: 256, height: 400 } });
+
+    const region = { latitude: 0, longitude, latitudeDelta: 10, longitudeDelta: 45 };
+    fireMapEvent('regionChangeComplete', { region, isGesture });
+
+    expect(setCamera).toHaveBeenCalledTimes(expectedCallCount);
+  });
 });
 
 test('returns a snapshot as a data URI', async () => {

@@ -3,11 +3,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, {
   PROVIDER_GOOGLE,
   type Camera as GoogleCamera,
+  type Details,
   type Region,
 } from 'react-native-maps';
 import type { Camera, MapSurfaceProps } from '@/dependencies/MapComponents';
 import { getRegionCamera } from './getRegionCamera';
 import { GOOGLE_MAP_STYLES } from './googleMapStyles';
+import { isSameCamera } from './isSameCamera';
 import { MAX_ZOOM, MIN_ZOOM } from './mapSettings';
 
 function toGoogleCamera({ lat, lon, zoom }: Camera): GoogleCamera {
@@ -33,6 +35,7 @@ export function GoogleMapSurface({
 }: MapSurfaceProps) {
   const mapRef = useRef<MapView>(null);
   const widthRef = useRef(useWindowDimensions().width);
+  const animationTargetRef = useRef<Camera | null>(null);
   const isReadyRef = useRef(false);
   const isSatellite = mapStyle === 'satellite';
 
@@ -40,6 +43,7 @@ export function GoogleMapSurface({
     ref,
     () => ({
       moveCamera(camera, durationMs) {
+        animationTargetRef.current = durationMs === 0 ? null : camera;
         // animateCamera replaces a duration of 0 with 500.
         if (durationMs === 0) mapRef.current?.setCamera(toGoogleCamera(camera));
         else mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: durationMs });
@@ -61,9 +65,17 @@ export function GoogleMapSurface({
     onReady?.();
   }
 
-  function handleRegionChangeComplete(region: Region) {
+  function handleRegionChangeComplete(region: Region, { isGesture }: Details) {
     const hasSize = widthRef.current > 0 && region.longitudeDelta !== 0;
-    if (hasSize) onCameraIdle?.(getRegionCamera(region, widthRef.current));
+    if (!hasSize) return;
+    const camera = getRegionCamera(region, widthRef.current);
+    const target = animationTargetRef.current;
+    animationTargetRef.current = null;
+
+    // On Android, a change of mapPadding cancels a running animation.
+    const isCanceled = target && isGesture === false && !isSameCamera(camera, target);
+    if (isCanceled) mapRef.current?.setCamera(toGoogleCamera(target));
+    else onCameraIdle?.(camera);
   }
 
   return (
