@@ -7,9 +7,14 @@ const SIZE_PX = 1024;
 const ADAPTIVE_ICON_SCALE = 0.62;
 const SPLASH_SCALE = 0.95;
 
-const MONOCHROME_CSS = '.flower, .amber { fill: #FFF }';
-const LIGHT_SPLASH_CSS = '.flower { fill: #059669 }';
-const DARK_SPLASH_CSS = '.flower { fill: #34D399 }';
+const FLAT_CSS = '.shadow { display: none }';
+const MONOCHROME_CSS = `
+  .shadow, .scent { display: none }
+  .flower, .flower-center, .cloud { fill: #FFF }
+  .behind-cloud { mask: url(#cloud-gap) }
+  .cloud { mask: url(#scent-gap) }`;
+const LIGHT_SPLASH_CSS = `${FLAT_CSS} .flower { fill: #059669 }`;
+const DARK_SPLASH_CSS = `${FLAT_CSS} .flower { fill: #34D399 }`;
 
 const mark = readFileSync(resolveRepositoryPath('dev/tools/icons/mark.svg'), 'utf8');
 const background = readFileSync(resolveRepositoryPath('dev/tools/icons/background.svg'), 'utf8');
