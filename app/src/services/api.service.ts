@@ -44,7 +44,7 @@ export function createApiService(backend: Backend, identity: Stores['identity'])
     return CALLABLE_CONTRACT[name].response.parse(response);
   }
 
-  return { signIn, signOut: backend.signOut, callFunction };
+  return { signIn, signOut: () => backend.signOut(), callFunction };
 }
 
 export type ApiService = ReturnType<typeof createApiService>;

@@ -33,8 +33,12 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testEnvironment: path.join(__dirname, 'NativeEnvironment.js'),
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: [path.join(__dirname, 'setUpNativeModules.js')],
+    // A test that renders nothing (.ts) gives the same result on both presets.
+    testMatch: platform === 'ios' ? ['**/*.test.ts?(x)'] : ['**/*.test.tsx'],
+    setupFilesAfterEnv: [
+      path.join(__dirname, 'setUpNativeModules.js'),
+      path.join(__dirname, 'failOnConsoleProblems.js'),
+    ],
     transform: { '\\.[jt]sx?$': transform, '\\.mjs$': transform },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
