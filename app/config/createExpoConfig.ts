@@ -9,7 +9,8 @@ const BUILD_NUMBER = 1;
 const SPLASH_IMAGE_WIDTH_PT = 200;
 
 const LOCATION_PERMISSION_TEXT =
-  'Waft uses your location to show what is nearby and to place your smell reports. Only a point rounded to about 300 m leaves your phone.';
+  'Waft uses your location to show what is nearby and to place your smell reports. A report shows your location only to about 300 m.';
+const PHOTO_PERMISSION_TEXT = 'Waft adds your map image to Photos when you choose Save Image.';
 
 /** Added by the Expo template or by a library, and unused by the app. */
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -47,6 +48,8 @@ export function createExpoConfig({
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: String(BUILD_NUMBER),
+      // The share sheet's "Save Image" action requires this text.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: PHOTO_PERMISSION_TEXT },
       config: { usesNonExemptEncryption: false },
     },
     android: {

@@ -6,19 +6,23 @@ import { createFakeFetch } from './createFakeFetch';
 const {
   LIVE_SOURCES,
   RECORDINGS_DIRECTORY,
-  AIRNOW_API_KEY = 'fake-airnow-api-key',
+  AIRNOW_API_KEY = '',
   CONTACT_ADDRESS = 'waft-development@example.com',
 } = process.env;
 
 // The Firebase CLI also loads this file in a process that inherits no environment variables.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
+const sources =
+  LIVE_SOURCES === 'true'
+    ? { fetch, airNowApiKey: AIRNOW_API_KEY }
+    : {
+        fetch: createFakeFetch({ recordingsDirectory: RECORDINGS_DIRECTORY }),
+        airNowApiKey: 'fake-airnow-api-key',
+      };
+
 export = createFunctions({
+  ...sources,
   firestore: getFirestore(initializeApp()),
-  fetch:
-    LIVE_SOURCES === 'true'
-      ? fetch
-      : createFakeFetch({ recordingsDirectory: RECORDINGS_DIRECTORY }),
-  airNowApiKey: AIRNOW_API_KEY,
   contactAddress: CONTACT_ADDRESS,
 });

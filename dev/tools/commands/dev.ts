@@ -20,7 +20,11 @@ function createMetroServer(name: 'phone' | 'preview', port: number): Server {
     }),
     name,
     readyPattern: /Waiting on /,
-    ignoredPatterns: [/^(Networking has been disabled|Starting|Skipping|Logs for your project)/],
+    ignoredPatterns: [
+      /^(Networking has been disabled|Starting|Skipping|Logs for your project)/,
+      // Warnings about images in Leaflet's stylesheet that the preview does not use
+      /^\| /,
+    ],
   };
 }
 
