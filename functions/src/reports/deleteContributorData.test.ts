@@ -1,7 +1,7 @@
 import { addYears } from 'date-fns';
 import { createReportDatabase } from '../../test/createReportDatabase';
 import { failTransactionsAfter } from '../../test/failTransactionsAfter';
-import { buildRefusal, buildSubmitRequest, NOW } from '../../test/reportFactories';
+import { buildRefusal, buildReports, buildSubmitRequest, NOW } from '../../test/reportFactories';
 import { restoreReport } from '../moderation/moderationActions';
 import { deleteContributorData } from './deleteContributorData';
 import { flagReport } from './flagReport';
@@ -9,7 +9,7 @@ import { purgeExpiredDocuments } from './purgeExpiredDocuments';
 import { removeReport } from './removeReport';
 import { submitReport } from './submitReport';
 
-const { firestore, addFlags, buildContext, readDocuments, readReport, storeReport } =
+const { firestore, addFlags, buildContext, readDocuments, readReport, storeReport, storeReports } =
   createReportDatabase();
 const context = buildContext('caller');
 const deletedRefusal = buildRefusal('permission-denied', 'contributor_deleted');
@@ -24,9 +24,17 @@ test.each(['visible', 'flagged_hidden', 'removed'])('deletes a %s report', async
   expect(await readDocuments('reports')).toEqual([]);
 });
 
+test('deletes the 300 reports that 30 days at the daily limit leave', async () => {
+  await storeReports(buildReports(300, { contributorId: 'caller' }));
+
+  await deleteContributorData(context);
+
+  expect(await readDocuments('reports')).toEqual([]);
+});
+
 test('deletes the flags on the deleted reports', async () => {
-  const { id } = await storeReport({ contributorId: 'caller' });
-  await addFlags(id, ['a', 'b']);
+  const reports = await storeReports(buildReports(10, { contributorId: 'caller' }));
+  for (const { id } of reports) await addFlags(id, ['a', 'b']);
 
   await deleteContributorData(context);
 
@@ -62,6 +70,16 @@ test('keeps the flags of a hidden report', async () => {
 
   expect(await readReport(id)).toMatchObject({ status: 'flagged_hidden', flagCount: 3 });
   expect(await readDocuments('flags')).toHaveLength(3);
+});
+
+test('decides for each flag by the status of its own report', async () => {
+  const hiddenReport = await storeReport({ flagCount: 2 });
+  const visibleReports = await storeReports(buildReports(4));
+  for (const { id } of [hiddenReport, ...visibleReports]) await addFlags(id, ['caller']);
+
+  await deleteContributorData(context);
+
+  expect(await readDocuments('flags')).toMatchObject([{ reportId: hiddenReport.id }]);
 });
 
 test('does not subtract a dismissed flag from flagCount', async () => {
@@ -107,7 +125,7 @@ test('finishes an interrupted call when it is repeated', async () => {
   await storeReport({ contributorId: 'caller' });
   const { id } = await storeReport();
   await addFlags(id, ['caller']);
-  const transactionSpy = failTransactionsAfter(firestore, 1);
+  const transactionSpy = failTransactionsAfter(firestore, 0);
   await expect(deleteContributorData(context)).rejects.toThrow('Firestore is unavailable.');
   transactionSpy.mockRestore();
 

@@ -10,28 +10,43 @@ import {
 } from './collections';
 import { FORMAT_VERSION } from './documents';
 
-function deleteReportWithFlags(firestore: Firestore, reportId: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const flags = await transaction.get(buildReportFlagsQuery(firestore, reportId));
-    for (const flag of flags.docs) transaction.delete(flag.ref);
-    transaction.delete(getReportsCollection(firestore).doc(reportId));
-  });
+/** A flag that is created between the queries and the commit is left to the purge. */
+async function deleteReportsWithFlags(firestore: Firestore, uid: string): Promise<void> {
+  const reports = await buildContributorReportsQuery(firestore, uid).get();
+  const flagsPerReport = await Promise.all(
+    reports.docs.map(({ id }) => buildReportFlagsQuery(firestore, id).get()),
+  );
+
+  const batch = firestore.batch();
+  for (const report of reports.docs) batch.delete(report.ref);
+  for (const flag of flagsPerReport.flatMap(({ docs }) => docs)) batch.delete(flag.ref);
+  await batch.commit();
 }
 
-function withdrawFlag(firestore: Firestore, flagId: string): Promise<void> {
-  const flagReference = getFlagsCollection(firestore).doc(flagId);
+async function withdrawFlags(firestore: Firestore, uid: string): Promise<void> {
+  const flags = await getFlagsCollection(firestore).where('reporterContributorId', '==', uid).get();
+  if (flags.empty) return;
+  const flagReferences = flags.docs.map(({ ref }) => ref);
+  const reportReferences = flags.docs.map((flag) =>
+    getReportsCollection(firestore).doc(flag.data().reportId),
+  );
 
-  return firestore.runTransaction(async (transaction) => {
-    const flag = (await transaction.get(flagReference)).data();
-    if (!flag) return;
-    const reportReference = getReportsCollection(firestore).doc(flag.reportId);
-    const report = (await transaction.get(reportReference)).data();
-    // A hidden report keeps its flags for the moderator.
-    if (report?.status === 'flagged_hidden') return;
+  await firestore.runTransaction(async (transaction) => {
+    // A concurrent call may have withdrawn a flag, or a moderator dismissed it, since the query.
+    const flagSnapshots = await transaction.getAll(...flagReferences);
+    const reportSnapshots = await transaction.getAll(...reportReferences);
 
-    transaction.delete(flagReference);
-    if (report && !flag.isDismissed) {
-      transaction.update(reportReference, { flagCount: report.flagCount - 1 });
+    for (const [index, flagSnapshot] of flagSnapshots.entries()) {
+      const flag = flagSnapshot.data();
+      const report = reportSnapshots[index]?.data();
+      // A hidden report keeps its flags for the moderator.
+      if (!flag || report?.status === 'flagged_hidden') continue;
+
+      transaction.delete(flagSnapshot.ref);
+      if (report && !flag.isDismissed) {
+        const reportReference = getReportsCollection(firestore).doc(report.id);
+        transaction.update(reportReference, { flagCount: report.flagCount - 1 });
+      }
     }
   });
 }
@@ -41,15 +56,11 @@ export async function deleteContributorData({
   firestore,
   uid,
 }: CallerContext): Promise<ResponseOf<'deleteContributorData'>> {
-  // The tombstone is written first, so that no write of this uid can follow the queries below.
+  // The tombstone is written first, so that no write of this uid can follow the deletions.
   await getContributorsCollection(firestore)
     .doc(uid)
     .set({ formatVersion: FORMAT_VERSION, isDeleted: true });
-
-  const reports = await buildContributorReportsQuery(firestore, uid).get();
-  await Promise.all(reports.docs.map(({ id }) => deleteReportWithFlags(firestore, id)));
-
-  const flags = await getFlagsCollection(firestore).where('reporterContributorId', '==', uid).get();
-  await Promise.all(flags.docs.map(({ id }) => withdrawFlag(firestore, id)));
+  await deleteReportsWithFlags(firestore, uid);
+  await withdrawFlags(firestore, uid);
   return null;
 }
