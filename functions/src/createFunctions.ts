@@ -29,8 +29,13 @@ export const FUNCTION_MEMORY_MIB = 512;
 /** The build copies `functions/generated` into the directory of the bundle. */
 const BUNDLED_GAZETTEER_PATH = path.join(__dirname, 'generated/gazetteer.json');
 const RUNTIME_OPTIONS = { region: FUNCTIONS_REGION, memory: `${FUNCTION_MEMORY_MIB}MiB` } as const;
-/** `maxInstances` caps the cost of a traffic spike. */
-const CALLABLE_OPTIONS: CallableOptions<unknown> = { ...RUNTIME_OPTIONS, maxInstances: 10 };
+const CALLABLE_OPTIONS: CallableOptions<unknown> = {
+  ...RUNTIME_OPTIONS,
+  // Caps the cost of a traffic spike.
+  maxInstances: 10,
+  // A full listReports result takes about 14 MiB, so the default of 80 would exceed the memory.
+  concurrency: 20,
+};
 const PURGE_OPTIONS: ScheduleOptions = {
   ...RUNTIME_OPTIONS,
   maxInstances: 1,
