@@ -1,9 +1,12 @@
 import 'tsx/cjs';
+import { loadProjectEnv } from '@expo/env';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { APPLICATION_ID, createExpoConfig } from './config/createExpoConfig';
 import { parseEnvironment } from './config/parseEnvironment';
 
 export default function createReleaseConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // `expo export` evaluates this file before it loads .env.
+  loadProjectEnv(projectRoot, { mode: 'production' });
   const environment = parseEnvironment(process.env);
   return {
     ...createExpoConfig({
