@@ -24,7 +24,7 @@ export const PRIVACY_NOTICE: InfoSection[] = [
   {
     icon: 'time-outline',
     title: 'How long it is kept',
-    body: 'A report is on the map for 7 days. The server deletes it and its flags after 30 days; a report you remove leaves the map at once and is deleted on the same schedule. Address matches are cached for up to 30 days without your ID.',
+    body: 'A report is on the map for 7 days. The server deletes it and its flags after 30 days; a report you remove leaves the map at once and is deleted on the same schedule. Address matches are cached for about 7 days without your ID.',
   },
   {
     icon: 'refresh-outline',

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 /** Calls `onBack` in place of Android's back action while the screen is focused. */
@@ -12,6 +12,7 @@ export function useBackButton(onBack: () => void, isEnabled = true) {
 
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
       return () => subscription.remove();
     }, [handleBackPress]),

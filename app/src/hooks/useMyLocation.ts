@@ -29,7 +29,7 @@ export function useMyLocation() {
     const { message, remedy } = LOCATION_PROBLEM_CONTENT[problem];
     stores.toast.showToast({
       tone: 'warning',
-      message: `${message} You can still search for a place.`,
+      message,
       action: {
         label: LOCATION_REMEDY_LABELS[remedy],
         onPress: remedy === 'open_settings' ? () => void Linking.openSettings() : showMyLocation,

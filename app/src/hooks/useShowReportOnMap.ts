@@ -1,6 +1,6 @@
 import { getDistanceMiles, getReportCoordinates } from '@waft/core';
 import { useRootNavigation } from '@/navigation/routes';
-import { createUnlabeledCenter } from '@/stores/map.store';
+import { createUnlabeledCenter, PEEK_INDEX } from '@/stores/map.store';
 import type { OwnReport } from '@/stores/ownReports.store';
 import { DEFAULT_REPORT_FILTER } from '@/utils/reportFilter';
 import { useStores } from './useRuntime';
@@ -23,6 +23,7 @@ export function useShowReportOnMap() {
       center: isInArea ? center : createUnlabeledCenter(coordinates),
       cameraTarget: { ...coordinates, framing: 'street' },
       selectedItems: [],
+      nearbySheetIndex: PEEK_INDEX,
       reportFilter: DEFAULT_REPORT_FILTER,
     });
     navigation.popTo('Tabs', { screen: 'Map' });

@@ -32,8 +32,10 @@ export function useSubmitDraft(draft: ReportDraft, location: ReportLocation) {
     const coordinates = await location.waitForCoordinates();
     if (!coordinates) throw new DraftError('Place a pin on the map to say where you smell it.');
 
+    const nowMs = Date.now();
+    stores.clock.setState({ nowMs });
     const report = {
-      ...convertDraftToReport({ ...values, smellType }, coordinates, Date.now()),
+      ...convertDraftToReport({ ...values, smellType }, coordinates, nowMs),
       placeLabel: location.placeLabel,
     };
     await reportService.submitReport(report);
@@ -53,7 +55,7 @@ export function useSubmitDraft(draft: ReportDraft, location: ReportLocation) {
         isQueued(stores.outbox.getState(), 'submitReport', report.id)
           ? {
               tone: 'warning',
-              message: 'Pending. Your report is saved and will be sent when you’re back online.',
+              message: 'Pending. It’s saved and will be sent when you’re online.',
             }
           : { tone: 'success', message: 'Your report is on the map. Thank you!' },
       );

@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useDiarySync } from '@/hooks/useDiarySync';
@@ -20,7 +21,12 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
-/** No screen is a native modal, which on iOS would cover the sheets and toasts drawn at the root. */
+/**
+ * On Android a card detaches the map below it, and react-native-maps loses track of markers that
+ * change while it is detached. On iOS a modal would cover the sheets and toasts drawn at the root.
+ */
+const SCREEN_PRESENTATION = Platform.OS === 'android' ? 'transparentModal' : 'card';
+
 export function RootNavigator({ onReady }: { onReady: () => void }) {
   const hasAcceptedDisclaimers = useStore(
     useStores().settings,
@@ -40,7 +46,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
     <NavigationContainer theme={theme} onReady={onReady}>
       <PortalProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+          screenOptions={{
+            headerShown: false,
+            presentation: SCREEN_PRESENTATION,
+            animation: isMotionReduced ? 'fade' : 'default',
+          }}
         >
           {hasAcceptedDisclaimers ? (
             <>

@@ -10,7 +10,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
-    // On Android, detaching the Map tab would destroy the native map and its markers.
+    // The map must stay attached, for the reason given at SCREEN_PRESENTATION in RootNavigator.
     <Tab.Navigator
       detachInactiveScreens={false}
       screenOptions={{ headerShown: false }}

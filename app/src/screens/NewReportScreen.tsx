@@ -60,7 +60,7 @@ export function NewReportScreen() {
           onLayout={keepNoteVisible}
           onContentSizeChange={keepNoteVisible}
         >
-          <View pointerEvents={isSubmitting ? 'none' : 'auto'} className="gap-3 px-4 pb-4">
+          <View pointerEvents={isSubmitting ? 'none' : 'auto'} className="gap-2 px-4 pb-3">
             <LocationProblemNotice location={location} />
             <SmellTypeField
               smellType={draft.smellType}

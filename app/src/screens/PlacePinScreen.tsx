@@ -9,7 +9,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { MapBanner } from '@/components/map/MapBanner';
 import { SearchPill } from '@/components/map/SearchPill';
 import { ThemedMapSurface } from '@/components/map/ThemedMapSurface';
-import { PinIcon } from '@/components/pins/PinIcon';
+import { HighlightedPinIcon } from '@/components/pins/HighlightedPinIcon';
 import { Button } from '@/components/ui/Button';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { useStores } from '@/hooks/useRuntime';
@@ -60,7 +60,7 @@ export function PlacePinScreen() {
         />
         {!isZoomedOut && (
           <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
-            <PinIcon kind={isPleasant ? 'pleasant' : 'unpleasant'} size={46} />
+            <HighlightedPinIcon kind={isPleasant ? 'pleasant' : 'unpleasant'} />
           </View>
         )}
         <View pointerEvents="box-none" className="absolute inset-x-0" style={{ top: insets.top }}>

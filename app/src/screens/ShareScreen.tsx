@@ -40,7 +40,7 @@ export function ShareScreen() {
                 ownReports={ownReports}
                 onLoad={() => setIsMapLoaded(true)}
               />
-              <View className="gap-4 p-4">
+              <View className="gap-4 px-3 py-4">
                 {areLayersLoading ? (
                   <SkeletonRows label="Loading the area" />
                 ) : (

@@ -18,11 +18,15 @@ export interface CameraTarget extends Coordinates {
   framing: 'radius' | 'street' | 'selection';
 }
 
+/** The snap index at which the nearby sheet shows only its summary. */
+export const PEEK_INDEX = 0;
+
 interface MapState {
   center: AreaCenter | null;
   cameraTarget: CameraTarget | null;
   /** One item opens its detail sheet; several open a list. */
   selectedItems: MapItem[];
+  nearbySheetIndex: number;
   reportFilter: ReportFilter;
 }
 
@@ -40,13 +44,19 @@ export function createMapStore(initialCenter: AreaCenter | null) {
     center: initialCenter,
     cameraTarget: initialCenter && { ...initialCenter, framing: 'radius' },
     selectedItems: [],
+    nearbySheetIndex: PEEK_INDEX,
     reportFilter: DEFAULT_REPORT_FILTER,
   }));
 
   return {
     ...store,
     showArea: (center: AreaCenter) =>
-      store.setState({ center, cameraTarget: { ...center, framing: 'radius' }, selectedItems: [] }),
+      store.setState({
+        center,
+        cameraTarget: { ...center, framing: 'radius' },
+        selectedItems: [],
+        nearbySheetIndex: PEEK_INDEX,
+      }),
     selectItems: (selectedItems: MapItem[]) => {
       const [item] = selectedItems;
       if (item)

@@ -5,6 +5,8 @@ import type { Camera } from '@/dependencies/MapComponents';
 export const MIN_LOADING_ZOOM = 8;
 export const STREET_ZOOM = 14;
 
+/** Pins this far in pt outside the view are mounted, so that a short pan reveals no gap. */
+const OFFSCREEN_MARGIN = 100;
 const WORLD_WIDTH_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_MILES = 24_901;
 const RELOAD_DISTANCE_MILES = 2000 / METERS_PER_MILE;
@@ -48,10 +50,10 @@ export function shiftCameraSouth(camera: Camera, distance: number): Camera {
   return { ...camera, lat: camera.lat - distance * getDegreesPerPoint(camera).lat };
 }
 
-export function getViewBounds(camera: Camera, size: Size): BoundingBox {
+export function getPinBounds(camera: Camera, size: Size): BoundingBox {
   const degreesPerPoint = getDegreesPerPoint(camera);
-  const halfWidthDeg = (size.width / 2) * degreesPerPoint.lon;
-  const halfHeightDeg = (size.height / 2) * degreesPerPoint.lat;
+  const halfWidthDeg = (size.width / 2 + OFFSCREEN_MARGIN) * degreesPerPoint.lon;
+  const halfHeightDeg = (size.height / 2 + OFFSCREEN_MARGIN) * degreesPerPoint.lat;
   return {
     south: camera.lat - halfHeightDeg,
     west: camera.lon - halfWidthDeg,

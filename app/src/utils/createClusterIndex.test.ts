@@ -1,7 +1,7 @@
 import { getDestination, roundCoordinates } from '@waft/core';
 import fc from 'fast-check';
 import { buildReportItem, CENTER } from '../../test/support/factories';
-import { getRadiusCamera, getViewBounds } from './camera';
+import { getRadiusCamera, getPinBounds } from './camera';
 import { createClusterIndex } from './createClusterIndex';
 
 const WORLD_BOUNDS = { west: -180, south: -85, east: 180, north: 85 };
@@ -57,7 +57,7 @@ test('a camera fitted to the radius shows a report in any direction, across the 
       ]);
 
       expect(
-        index.getPins(getViewBounds(camera, { width: 390, height: 390 }), camera.zoom),
+        index.getPins(getPinBounds(camera, { width: 390, height: 390 }), camera.zoom),
       ).toHaveLength(1);
     }),
     { seed: 1 },

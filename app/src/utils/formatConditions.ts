@@ -22,12 +22,12 @@ export function formatWind(wind: Wind): string {
   return wind.state === 'calm' ? direction : `${direction} · ${formatWindSpeed(wind)}`;
 }
 
-function appendStaleLabel(label: string, reading: Wind | AirQuality, nowMs: number): string {
-  return isStale(reading, nowMs) ? `${label} · Stale` : label;
+function getStaleLabel(reading: Wind | AirQuality, nowMs: number): string {
+  return isStale(reading, nowMs) ? ' · Stale' : '';
 }
 
 export function formatWindLayer({ data: wind, status }: LayerState<Wind>, nowMs: number): string {
-  if (wind) return appendStaleLabel(formatWind(wind), wind, nowMs);
+  if (wind) return formatWind(wind) + getStaleLabel(wind, nowMs);
   return status === 'none_nearby' ? 'No wind station nearby' : 'Wind Unavailable';
 }
 
@@ -35,9 +35,9 @@ export function formatAirQualityLayer(
   { data: airQuality, status }: LayerState<AirQuality>,
   nowMs: number,
 ): string {
-  if (airQuality)
-    return appendStaleLabel(`AQI ${airQuality.aqi} · ${airQuality.category}`, airQuality, nowMs);
-  return status === 'none_nearby' ? 'AQI: No monitor nearby' : 'AQI Unavailable';
+  if (!airQuality) return status === 'none_nearby' ? 'AQI: No monitor nearby' : 'AQI Unavailable';
+  // The category comes last, because a long one scrolls out of the row of chips.
+  return `AQI ${airQuality.aqi}${getStaleLabel(airQuality, nowMs)} · ${airQuality.category}`;
 }
 
 /** AirNow's guidelines require the reporting agencies first. */

@@ -13,7 +13,6 @@ import {
 } from '../support/factories';
 import { hangForever, refuseWith, SOURCE_FAILURE } from '../support/FakeBackend';
 import { installOnFakeBackend } from '../support/installOnFakeBackend';
-import { pressBackButton } from '../support/systemState';
 import {
   advanceTime,
   findPin,
@@ -158,15 +157,6 @@ describe('pins', () => {
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(facility.recordUrl);
   });
-
-  test('the back button closes a detail sheet', async () => {
-    await installOnFakeBackend({ facilities: [buildFacility()] });
-    await pressPin(REFINERY_PIN_LABEL);
-
-    await pressBackButton();
-
-    expect(screen.queryByText('View EPA record')).toBeNull();
-  });
 });
 
 describe('layers', () => {
@@ -262,7 +252,7 @@ describe('wind and AQI chips', () => {
 
     await advanceTime(MINUTE_MS);
 
-    expect(screen.getByText('AQI 58 · Moderate · Stale')).toBeOnTheScreen();
+    expect(screen.getByText('AQI 58 · Stale · Moderate')).toBeOnTheScreen();
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { failWithNetworkError, hangForever } from '../support/FakeBackend';
 import { installOnFakeBackend } from '../support/installOnFakeBackend';
 import { setNetworkConnected } from '../support/systemState';
-import { advanceTime, pressButton, searchPlace, typeSearch } from '../support/userActions';
+import { advanceTime, searchPlace, typeSearch } from '../support/userActions';
 
 function echoAsCity({ query }) {
   return {

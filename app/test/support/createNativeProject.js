@@ -34,7 +34,8 @@ function createNativeProject(platform) {
     testEnvironment: path.join(__dirname, 'NativeEnvironment.js'),
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     // A test that renders nothing (.ts) gives the same result on both presets.
-    testMatch: platform === 'ios' ? ['**/*.test.ts?(x)'] : ['**/*.test.tsx'],
+    testMatch:
+      platform === 'ios' ? ['**/*.test.ts?(x)', '!**/*.android.test.tsx'] : ['**/*.test.tsx'],
     setupFilesAfterEnv: [
       path.join(__dirname, 'setUpNativeModules.js'),
       path.join(__dirname, 'failOnConsoleProblems.js'),

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { act } from '@testing-library/react-native';
 import { FUNCTIONS_REGION } from '@waft/core';
 import { deleteApp } from 'firebase/app';
 import { createFirebaseBackend } from '@/platform/firebase/createFirebaseBackend';
@@ -25,21 +24,18 @@ export const WORKER_POSITION = {
   lon: -101.40052 + 0.3 * Number(process.env.JEST_WORKER_ID),
 };
 
-/** Runs inside `act`, because a mounted app keeps rendering while the request is in flight. */
-function requestJson(url, { method = 'POST', token = 'owner', body }) {
-  return act(async () => {
-    const headers = {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    };
-    const response = await globalThis.nodeFetchApi.fetch(url, {
-      method,
-      headers,
-      body: JSON.stringify(body),
-    });
-    if (!response.ok) throw new Error(`${method} ${url} returned ${await response.text()}`);
-    return response.json();
+async function requestJson(url, { method = 'POST', token = 'owner', body }) {
+  const headers = {
+    'Content-Type': 'application/json',
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+  const response = await globalThis.nodeFetchApi.fetch(url, {
+    method,
+    headers,
+    body: JSON.stringify(body),
   });
+  if (!response.ok) throw new Error(`${method} ${url} returned ${await response.text()}`);
+  return response.json();
 }
 
 export async function listStoredReports() {
@@ -60,6 +56,8 @@ export async function getUsedQuota(uid) {
 }
 
 beforeEach(async () => {
+  // Real responses and timers update the app at any moment, not only inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Object.assign(globalThis, globalThis.nodeFetchApi);
   for (const { name } of await listStoredReports())
     await requestJson(`${FIRESTORE_URL}/${name}`, { method: 'DELETE' });

@@ -4,6 +4,7 @@ import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { PIN_COLORS } from '@/theme/colors';
+import { formatCount } from '@/utils/formatNumber';
 import type { HistogramBin } from '@/utils/reportHistograms';
 
 const PLOT_HEIGHT = 80;
@@ -34,7 +35,7 @@ export function Histogram({ title, bins }: { title: string; bins: HistogramBin[]
     <View accessible role="img" aria-label={`${title}. ${describeBins(bins)}`}>
       <Text weight="semibold">{title}</Text>
       <Text size="sm" color="secondary" className="pb-3">
-        Most: {getTotalCount(peakBin)} · {peakBin.label}
+        Peak: {peakBin.label}, with {formatCount(getTotalCount(peakBin), 'report')}
       </Text>
       <Svg width="100%" height={PLOT_HEIGHT + AXIS_HEIGHT}>
         <Line x1="0" x2="100%" y1={0.5} y2={0.5} stroke={colors.border} strokeDasharray="3 4" />

@@ -44,18 +44,18 @@ export function ToastHost() {
       exiting={FadeOut}
       style={{
         position: 'absolute',
-        top: insets.top + 60,
-        left: 16,
-        right: 16,
+        top: insets.top + 2,
+        left: 12,
+        right: 12,
         pointerEvents: action ? 'auto' : 'none',
       }}
     >
       <View
-        className="min-h-12 flex-row items-center gap-2.5 rounded-card px-4"
+        className="min-h-14 flex-row items-center gap-2.5 rounded-card px-4"
         style={{ backgroundColor: colors[tint], boxShadow: SHADOWS.floating }}
       >
         <Icon name={TONE_ICONS[toast.tone]} color={color} />
-        <Text role="alert" size="sm" weight="semibold" color={color} className="flex-1 py-3">
+        <Text role="alert" size="sm" weight="semibold" color={color} className="flex-1 py-2.5">
           {toast.message}
         </Text>
         {action && (

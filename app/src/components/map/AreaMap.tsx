@@ -10,16 +10,13 @@ import { useAreaData } from '@/hooks/useAreaData';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { useStores } from '@/hooks/useRuntime';
 import { useStartReport } from '@/hooks/useStartReport';
-import { getViewBounds, MIN_LOADING_ZOOM } from '@/utils/camera';
+import { getPinBounds, MIN_LOADING_ZOOM } from '@/utils/camera';
 import { MAX_CLUSTER_ZOOM, type IndexedPin } from '@/utils/createClusterIndex';
 import { AreaOverlay } from './AreaOverlay';
 import { DETAIL_SHEET_HEIGHT_RATIO, MAP_HEADER_HEIGHT, TAB_BAR_HEIGHT } from './mapLayout';
 import { PinLayer } from './PinLayer';
 import { SelectionMarker } from './SelectionMarker';
 import { ThemedMapSurface } from './ThemedMapSurface';
-
-/** Pins this far in pt outside the window are mounted, so that a short pan reveals no gap. */
-const OFFSCREEN_MARGIN = 100;
 
 interface AreaMapProps {
   /** The height of the collapsed nearby sheet. */
@@ -47,14 +44,7 @@ export function AreaMap({ paddingBottom, onZoomedOutChange }: AreaMapProps) {
   const isZoomedOut = camera.zoom < MIN_LOADING_ZOOM;
   useEffect(() => onZoomedOutChange(isZoomedOut), [isZoomedOut, onZoomedOutChange]);
 
-  const bounds = useMemo(
-    () =>
-      getViewBounds(camera, {
-        width: width + 2 * OFFSCREEN_MARGIN,
-        height: height + 2 * OFFSCREEN_MARGIN,
-      }),
-    [camera, width, height],
-  );
+  const bounds = useMemo(() => getPinBounds(camera, { width, height }), [camera, width, height]);
 
   const handlePinPress = useLatestCallback((pin: IndexedPin) => {
     const expansionZoom = pin.getExpansionZoom();

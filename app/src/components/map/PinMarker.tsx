@@ -8,7 +8,7 @@ import { MARKER_Z_INDEXES } from './markerZIndexes';
 
 const ITEM_MARKER_SIZE = 44;
 const CLUSTER_MARKER_SIZE = 52;
-const ICON_SIZES = { report: 36, facility: 30, site: 32 };
+const ICON_SIZES = { report: 34, facility: 30, site: 32 };
 const PENDING_OPACITY = 0.6;
 
 interface PinMarkerProps {

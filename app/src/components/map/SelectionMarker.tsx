@@ -1,14 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { PinIcon } from '@/components/pins/PinIcon';
+import { HALO_SIZE, HighlightedPinIcon } from '@/components/pins/HighlightedPinIcon';
 import { useRuntime } from '@/hooks/useRuntime';
-import { PIN_COLORS } from '@/theme/colors';
 import type { MapItem } from '@/utils/mapItem';
 import { createItemPin } from '@/utils/pin';
 import { MARKER_Z_INDEXES } from './markerZIndexes';
-
-const HALO_SIZE = 72;
-const ICON_SIZE = 46;
 
 /** Drawn over the layers, so that it also shows an item that is inside a cluster. */
 export const SelectionMarker = memo(function SelectionMarker({ item }: { item: MapItem }) {
@@ -22,12 +17,7 @@ export const SelectionMarker = memo(function SelectionMarker({ item }: { item: M
       zIndex={MARKER_Z_INDEXES.selection}
       accessibilityLabel={`Selected: ${label}`}
     >
-      <View
-        className="items-center justify-center rounded-full"
-        style={{ width: HALO_SIZE, height: HALO_SIZE, backgroundColor: PIN_COLORS.selectionHalo }}
-      >
-        <PinIcon kind={kind} size={ICON_SIZE} />
-      </View>
+      <HighlightedPinIcon kind={kind} />
     </Marker>
   );
 });

@@ -1,14 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { Area } from '@waft/core';
-import { useRef, useState } from 'react';
 import { Pressable } from 'react-native';
+import { useStore } from 'zustand';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useStores } from '@/hooks/useRuntime';
 import { useSheetAppearance } from '@/hooks/useSheetAppearance';
+import { PEEK_INDEX } from '@/stores/map.store';
 import { NearbyList } from './NearbyList';
 import { NearbySummary } from './NearbySummary';
 
 const HANDLE_HEIGHT = 24;
-const PEEK_INDEX = 0;
 const HALF_INDEX = 1;
 
 interface NearbySheetProps {
@@ -18,22 +19,27 @@ interface NearbySheetProps {
 }
 
 export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbySheetProps) {
-  const sheetRef = useRef<BottomSheet>(null);
+  const { map } = useStores();
+  const snapIndex = useStore(map, (state) => state.nearbySheetIndex);
+  const hasSelection = useStore(map, (state) => state.selectedItems.length > 0);
   const appearance = useSheetAppearance();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const isExpanded = snapIndex > PEEK_INDEX;
 
   function toggleSheet() {
-    sheetRef.current?.snapToIndex(isExpanded ? PEEK_INDEX : HALF_INDEX);
+    map.setState({ nearbySheetIndex: isExpanded ? PEEK_INDEX : HALF_INDEX });
   }
-  useBackButton(toggleSheet, isExpanded);
+  useBackButton(toggleSheet, isExpanded && !hasSelection);
 
   return (
     <BottomSheet
       {...appearance}
-      ref={sheetRef}
+      // Collapses behind a detail sheet, and returns to its position when that closes.
+      index={hasSelection ? PEEK_INDEX : snapIndex}
       enableDynamicSizing={false}
       snapPoints={[peekHeight, '56%', '88%']}
-      onChange={(index) => setIsExpanded(index > PEEK_INDEX)}
+      onChange={(index) => {
+        if (!hasSelection) map.setState({ nearbySheetIndex: Math.max(index, PEEK_INDEX) });
+      }}
     >
       <Pressable
         role="button"

@@ -15,31 +15,31 @@ const APPEARANCES = {
 export function SitePinIcon({ kind, size }: { kind: SitePinKind; size: number }) {
   const { letters, fontScale, fill, color } = APPEARANCES[kind];
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Svg width={size} height={size} viewBox="0 0 32 32">
-        <Polygon
-          points={HEXAGON_POINTS}
-          stroke={PIN_COLORS.outline}
-          strokeWidth={5}
-          strokeLinejoin="round"
-        />
-        <Polygon
-          points={HEXAGON_POINTS}
-          fill={fill}
-          stroke={PIN_COLORS.site}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-      </Svg>
-      <View className="absolute inset-0 items-center justify-center">
-        <Text
-          weight="bold"
-          allowFontScaling={false}
-          style={{ color, fontSize: size * fontScale, lineHeight: size * 0.6 }}
-        >
-          {letters}
-        </Text>
+    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
+      <View className="absolute inset-0">
+        <Svg width={size} height={size} viewBox="0 0 32 32">
+          <Polygon
+            points={HEXAGON_POINTS}
+            stroke={PIN_COLORS.outline}
+            strokeWidth={5}
+            strokeLinejoin="round"
+          />
+          <Polygon
+            points={HEXAGON_POINTS}
+            fill={fill}
+            stroke={PIN_COLORS.site}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        </Svg>
       </View>
+      <Text
+        weight="bold"
+        allowFontScaling={false}
+        style={{ color, fontSize: size * fontScale, lineHeight: size * 0.6 }}
+      >
+        {letters}
+      </Text>
     </View>
   );
 }

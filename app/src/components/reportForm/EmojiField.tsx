@@ -43,7 +43,7 @@ export function EmojiField({ smellType, emojis, onChange }: EmojiFieldProps) {
     : getCollapsedOptions(smellType, emojis, hasSevenColumns ? 6 : 5);
 
   return (
-    <View className="gap-1">
+    <View>
       <SectionTitle title={`Emojis · ${emojis.length} of ${MAX_EMOJI_COUNT}`} />
       <View className="-mx-1 flex-row flex-wrap">
         {options.map((emoji) => {
@@ -64,20 +64,22 @@ export function EmojiField({ smellType, emojis, onChange }: EmojiFieldProps) {
               )}
               onPress={() => onChange(toggleValue(emojis, emoji))}
             >
-              <Text size="lg" allowFontScaling={false}>
+              <Text className="text-[22px] leading-[28px]" allowFontScaling={false}>
                 {emoji}
               </Text>
             </SpringPressable>
           );
         })}
-        <SpringPressable
-          aria-label={isExpanded ? 'Fewer emojis' : 'More emojis'}
-          containerClassName={columnClasses}
-          className={CELL_CLASSES}
-          onPress={() => setIsExpanded(!isExpanded)}
-        >
-          <Icon name={isExpanded ? 'chevron-up' : 'ellipsis-horizontal'} />
-        </SpringPressable>
+        {!isExpanded && (
+          <SpringPressable
+            aria-label="More emojis"
+            containerClassName={columnClasses}
+            className={CELL_CLASSES}
+            onPress={() => setIsExpanded(true)}
+          >
+            <Icon name="ellipsis-horizontal" />
+          </SpringPressable>
+        )}
       </View>
     </View>
   );

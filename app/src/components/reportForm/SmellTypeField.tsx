@@ -40,7 +40,7 @@ export function SmellTypeField({ smellType, onChange }: SmellTypeFieldProps) {
               accessibilityHint={hint}
               containerClassName={mergeClasses('p-[3px]', getTileWidthClass(width / fontScale))}
               className={mergeClasses(
-                'items-center gap-0.5 rounded-tile border-2 py-2',
+                'items-center gap-0.5 rounded-tile border-2 py-1.5',
                 isSelected ? 'border-accent bg-successTint' : 'border-surface bg-surface',
               )}
               onPress={() => onChange(option)}

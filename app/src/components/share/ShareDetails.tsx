@@ -44,7 +44,7 @@ export function ShareDetails({ area, ownReports }: { area: Area; ownReports: Rep
         <Text size="sm" color="secondary">
           Within {area.radiusMiles} miles · {format(nowMs, 'MMM d, yyyy, h:mm a')}
         </Text>
-        <View className="flex-row flex-wrap gap-1.5 pt-2.5">
+        <View className="flex-row flex-wrap gap-1 pt-2.5">
           <Pill
             label={formatWindLayer(wind, nowMs)}
             leading={wind.data && <WindArrow wind={wind.data} size={14} />}

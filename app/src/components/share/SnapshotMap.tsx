@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { PinLayer } from '@/components/map/PinLayer';
 import { ThemedMapSurface } from '@/components/map/ThemedMapSurface';
 import type { MapSurfaceHandle } from '@/dependencies/MapComponents';
-import { getRadiusCamera, getViewBounds, type Size } from '@/utils/camera';
+import { getRadiusCamera, getPinBounds, type Size } from '@/utils/camera';
 import type { FacilityItem, ReportItem } from '@/utils/mapItem';
 
 /** Markers are rasterized some time after the tiles load, and no event reports it. */
@@ -39,7 +39,7 @@ export function SnapshotMap({
     () => getRadiusCamera(area, area.radiusMiles, size.height - 2 * EDGE_MARGIN),
     [area, size.height],
   );
-  const layerProps = { bounds: getViewBounds(camera, size), zoom: camera.zoom };
+  const layerProps = { bounds: getPinBounds(camera, size), zoom: camera.zoom };
 
   const reportTimeout = useEffectEvent(onError);
   useEffect(() => {

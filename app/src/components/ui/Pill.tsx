@@ -14,7 +14,7 @@ export function Pill({ label, tone = 'neutral', leading }: PillProps) {
   const { colors } = useTheme();
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-card px-2 py-1"
       style={{ backgroundColor: colors[TONES[tone].tint] }}
     >
       {leading}

@@ -10,7 +10,7 @@ export function RowGroup({ title, children }: PropsWithChildren<{ title?: string
       {title !== undefined && <SectionTitle title={title} className="pb-2 pt-4" />}
       <Card className="py-0">
         {Children.map(children, (row, rowIndex) => (
-          <View className={rowIndex > 0 ? 'border-t border-border py-1' : 'py-1'}>{row}</View>
+          <View className={rowIndex > 0 ? 'border-t border-border py-0.5' : 'py-0.5'}>{row}</View>
         ))}
       </Card>
     </View>

@@ -32,6 +32,7 @@ function createStubLocation(position) {
  */
 export class TestPhone {
   storageEntries = [];
+  map = { Surface: GoogleMapSurface, Marker: GoogleMapMarker, Circle: GoogleMapCircle };
   sharing = { shareViewImage: jest.fn(async () => {}), shareCsvFile: jest.fn(async () => {}) };
 
   constructor({ connectBackend, position }) {
@@ -68,7 +69,7 @@ export class TestPhone {
         call: callBackend,
       },
       location: this.location,
-      map: { Surface: GoogleMapSurface, Marker: GoogleMapMarker, Circle: GoogleMapCircle },
+      map: this.map,
       sharing: this.sharing,
       createUuid: randomUUID,
     });
