@@ -4,6 +4,7 @@ const BUNDLE = {
   sizeBytes: 6_000_000,
   sourcePaths: ['/app/index.ts', '/node_modules/react-native/index.js'],
   fontNames: ['Inter_400Regular', 'Ionicons'],
+  hasStyles: true,
 };
 
 test('accepts a release bundle', () => {
@@ -22,6 +23,7 @@ test.each([
 
 test.each([
   ['an unused font', { fontNames: ['FontAwesome'] }, 'FontAwesome'],
+  ['missing styles', { hasStyles: false }, 'NativeWind'],
   ['a size above 6 MB', { sizeBytes: 6_000_001 }, '6000001'],
   ['source paths in another format', { sourcePaths: ['index.ts'] }, '/app/index.ts'],
 ])('reports %s', (_violation, overrides, expectedText) => {

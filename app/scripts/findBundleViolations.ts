@@ -3,6 +3,8 @@ export interface BundleSummary {
   /** The `sources` of the bundle's source map, which start at the repository root. */
   sourcePaths: string[];
   fontNames: string[];
+  /** False when another Metro process emptied NativeWind's cache during the export. */
+  hasStyles: boolean;
 }
 
 const MAX_BUNDLE_SIZE_BYTES = 6_000_000;
@@ -22,6 +24,7 @@ export function findBundleViolations({
   sizeBytes,
   sourcePaths,
   fontNames,
+  hasStyles,
 }: BundleSummary): string[] {
   const violations = [
     ...sourcePaths
@@ -36,5 +39,6 @@ export function findBundleViolations({
     violations.push(`sourcePaths lacks ${ENTRY_SOURCE_PATH}.`);
   if (sizeBytes > MAX_BUNDLE_SIZE_BYTES)
     violations.push(`sizeBytes ${sizeBytes} exceeds ${MAX_BUNDLE_SIZE_BYTES}.`);
+  if (!hasStyles) violations.push('The bundle has no NativeWind styles.');
   return violations;
 }

@@ -11,7 +11,10 @@ const FONT_EXTENSIONS = ['ttf', 'otf'];
 const metadataSchema = z.object({
   fileMetadata: z.record(z.enum(PLATFORMS), z.object({ bundle: z.string() })),
 });
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sources: z.array(z.string()),
+  sourcesContent: z.array(z.string().nullable()),
+});
 const assetMapSchema = z.record(z.string(), z.object({ name: z.string(), type: z.string() }));
 
 function readExportedJson(filePath: string): unknown {
@@ -22,9 +25,14 @@ function readExportedJson(filePath: string): unknown {
 export function readBundleSummary(platform: (typeof PLATFORMS)[number]): BundleSummary {
   const { bundle } = metadataSchema.parse(readExportedJson('metadata.json')).fileMetadata[platform];
   const assets = Object.values(assetMapSchema.parse(readExportedJson('assetmap.json')));
+  const { sources, sourcesContent } = sourceMapSchema.parse(readExportedJson(`${bundle}.map`));
+  const stylesIndex = sources.indexOf(
+    `/node_modules/react-native-css-interop/.cache/${platform}.js`,
+  );
   return {
     sizeBytes: statSync(path.join(EXPORT_DIRECTORY, bundle)).size,
-    sourcePaths: sourceMapSchema.parse(readExportedJson(`${bundle}.map`)).sources,
+    sourcePaths: sources,
+    hasStyles: Boolean(sourcesContent[stylesIndex]),
     fontNames: assets.filter(({ type }) => FONT_EXTENSIONS.includes(type)).map(({ name }) => name),
   };
 }
