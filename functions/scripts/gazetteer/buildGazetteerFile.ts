@@ -86,9 +86,7 @@ function buildTowns(cityById: Map<string, City>, zipCodes: ZipCode[]): Town[] {
   );
 }
 
-function buildForeignPlaceKeys(): string[] {
-  const regionNames = borders.features.map(({ properties }) => properties.nameEn);
-  const names = [...regionNames, ...readForeignCityNames()];
+function listMatchKeys(names: string[]): string[] {
   return [...new Set(names.map(splitWords).map(getMatchKey))];
 }
 
@@ -98,9 +96,11 @@ export function buildGazetteerFile(): GazetteerFile {
   const zipCodes = postalRows
     .map((row) => buildZipCode(row, cityById.get(getTownId(row.name, row.stateCode))))
     .sort(compareKeys);
+  const countryNames = borders.features.map(({ properties }) => properties.nameEn);
   return {
     towns: buildTowns(cityById, zipCodes).sort(compareKeys),
     zipCodes,
-    foreignPlaceKeys: buildForeignPlaceKeys(),
+    countryKeys: listMatchKeys([...countryNames, 'USA']),
+    foreignCityKeys: listMatchKeys(readForeignCityNames()),
   };
 }

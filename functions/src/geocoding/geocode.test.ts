@@ -59,6 +59,10 @@ test('returns the Census match of a street address', async () => {
 test.each([
   ['Denver', 'Denver, CO'],
   ['80216 Denver', 'Denver, CO 80216'],
+  ['34952 Port St Lucie FL', 'Port St. Lucie, FL 34952'],
+  ['62201 East St Louis IL', 'East St. Louis, IL 62201'],
+  ['98003 Federal Way', 'Federal Way, WA 98003'],
+  ['33401 W Palm Beach', 'West Palm Beach, FL 33401'],
   ['29 Palms', 'Twentynine Palms, CA'],
   [`1 ${'Long '.repeat(20)}St 80216`, 'Denver, CO 80216'],
 ])('answers %j from the gazetteer alone', async (query, expectedLabel) => {
@@ -68,6 +72,14 @@ test.each([
 
   expect(places[0].label).toBe(expectedLabel);
   expect(context.fetch).not.toHaveBeenCalled();
+});
+
+test('sends Census an address whose house number is also a ZIP code', async () => {
+  const context = createContext();
+
+  await geocode(context, { query: '10001 Federal Way, Boise, ID' });
+
+  expect(getSentParameters(context).address).toBe('10001 FEDERAL WAY, BOISE, ID');
 });
 
 test('keeps URL syntax in the query inside the address parameter', async () => {
@@ -146,6 +158,15 @@ describe('cache', () => {
     await geocode(context, REQUEST);
 
     expect(context.fetch).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test('does not hide a Census failure behind an expired miss', async () => {
+    const context = createContext([]);
+    await geocode(context, REQUEST);
+    context.getNow.mockReturnValue(addMinutes(NOW, 11));
+    context.fetch.mockResolvedValueOnce(new Response('', { status: 500 }));
+
+    expect(await geocode(context, REQUEST)).toMatchObject({ addressSearchUnavailable: true });
   });
 
   test('stores the address under a hash', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@waft/core';
 import { catchSourceError, SourceError } from '../sources/client/SourceError';
 import { searchAddresses } from './census/searchAddresses';
+import { isZipWithItsTown } from './gazetteer/isZipWithItsTown';
 import { searchGazetteer } from './gazetteer/searchGazetteer';
 import type { GeocodingContext } from './GeocodingContext';
 
@@ -14,8 +15,9 @@ export async function geocode(
   { getGazetteer, sourceClient }: GeocodingContext,
   { query }: RequestOf<'geocode'>,
 ): Promise<ResponseOf<'geocode'>> {
-  if (!isStreetAddressQuery(query)) {
-    return { places: searchGazetteer(getGazetteer(), query), addressSearchUnavailable: false };
+  const gazetteer = getGazetteer();
+  if (!isStreetAddressQuery(query) || isZipWithItsTown(gazetteer, query)) {
+    return { places: searchGazetteer(gazetteer, query), addressSearchUnavailable: false };
   }
 
   const result = await catchSourceError(searchAddresses(sourceClient, query));
@@ -25,6 +27,6 @@ export async function geocode(
   }
 
   const localityQuery = extractLocalityQuery(query);
-  const places = localityQuery === null ? [] : searchGazetteer(getGazetteer(), localityQuery);
+  const places = localityQuery === null ? [] : searchGazetteer(gazetteer, localityQuery);
   return { places, addressSearchUnavailable };
 }

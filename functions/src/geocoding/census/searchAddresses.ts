@@ -31,7 +31,6 @@ const CACHE_POLICY: CachePolicy<Place[]> = {
   name: 'addresses',
   schema: placeSchema.array(),
   getFreshMs: (places) => (places.length > 0 ? MATCH_FRESH_MS : NO_MATCH_FRESH_MS),
-  retentionMs: MATCH_FRESH_MS,
 };
 
 /** Returns the Census matches of a street address. Rejects with a `SourceError` if Census fails. */

@@ -23,12 +23,13 @@ export interface ZipCode extends Coordinates {
 
 /**
  * `towns` and `zipCodes` are sorted by `key`. The rows are not validated: the same build writes
- * them from these types, and validating them adds two thirds to the load time.
+ * them from these types, and validation would slow every cold start.
  */
 export const gazetteerFileSchema = z.object({
   towns: z.custom<Town[]>(Array.isArray),
   zipCodes: z.custom<ZipCode[]>(Array.isArray),
-  foreignPlaceKeys: z.custom<string[]>(Array.isArray),
+  countryKeys: z.custom<string[]>(Array.isArray),
+  foreignCityKeys: z.custom<string[]>(Array.isArray),
 });
 
 export type GazetteerFile = z.infer<typeof gazetteerFileSchema>;

@@ -10,7 +10,9 @@ export interface Gazetteer {
   towns: Town[];
   /** Sorted by `key`. */
   zipCodes: ZipCode[];
-  /** The match keys of countries and of foreign cities. */
+  /** The match keys of countries and of world regions. */
+  countryKeys: Set<string>;
+  /** `countryKeys` and the match keys of foreign cities. */
   foreignPlaceKeys: Set<string>;
   /** Each list has the most prominent town first. */
   getTownsByState: () => Map<string, Town[]>;
@@ -25,13 +27,14 @@ function groupByState(towns: Town[]): Map<string, Town[]> {
 
 /** `filePath` is the output of `npm run generate:gazetteer`. */
 export function loadGazetteer(filePath: string): Gazetteer {
-  const { towns, zipCodes, foreignPlaceKeys } = gazetteerFileSchema.parse(
+  const { towns, zipCodes, countryKeys, foreignCityKeys } = gazetteerFileSchema.parse(
     JSON.parse(readFileSync(filePath, 'utf8')),
   );
   return {
     towns,
     zipCodes,
-    foreignPlaceKeys: new Set(foreignPlaceKeys),
+    countryKeys: new Set(countryKeys),
+    foreignPlaceKeys: new Set([...countryKeys, ...foreignCityKeys]),
     getTownsByState: createLazyGetter(() => groupByState(towns)),
     getTypoIndex: createLazyGetter(() => createTypoIndex(towns)),
     getSpatialIndex: createLazyGetter(() => createSpatialIndex(towns, zipCodes)),

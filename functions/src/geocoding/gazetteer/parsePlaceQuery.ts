@@ -1,7 +1,7 @@
 import { removeCountrySuffix } from '@waft/core';
 import { splitWords } from './matchKey';
 
-const STOP_WORD_PATTERN = /^downtown |\bzip(?: ?code)?(?= \d)/g;
+const STOP_WORD_PATTERN = /^(?:downtown|near) |\bzip(?: ?code)?(?= \d)/g;
 /** A complete ZIP code may be anywhere in the text, but an incomplete one must end it. */
 const ZIP_PATTERN = /\b(\d{5})(?: \d{1,4}|\d{4})?\b|\b(\d{1,4})(?: \d{4})?$/;
 

@@ -45,6 +45,7 @@ describe('towns', () => {
     ['San José', 'San Jose, CA'],
     ['Dededo, Guam', 'Dededo, GU'],
     ['Woodlands TX', 'The Woodlands, TX'],
+    ['near Denver', 'Denver, CO'],
     ['downtown Denver', 'Denver, CO'],
     ['Squirrel Hill, Pittsburgh, PA', 'Pittsburgh, PA'],
   ])('reads %j as %s', (query, expectedLabel) => {
@@ -58,6 +59,9 @@ describe('towns', () => {
     ['L.A.', 'Los Angeles, CA'],
     ['D.C.', 'Washington, DC'],
     ['Philly', 'Philadelphia, PA'],
+    ['Utqiaġvik', 'Barrow, AK'],
+    ['Bay Area', 'San Francisco, CA'],
+    ['Minneapolis St Paul', 'Minneapolis, MN'],
     ['Vegas', 'Las Vegas, NV'],
     ['The Bronx', 'Bronx, NY'],
     ['29 Palms', 'Twentynine Palms, CA'],
@@ -80,6 +84,9 @@ describe('towns', () => {
     ['Port St', 'Port St. Lucie, FL'],
     ['College St', 'College Station, TX'],
     ['Denver C', 'Denver, CO'],
+    ['India', 'Indianapolis, IN'],
+    ['Frances', 'Francestown, NH'],
+    ['Russia', 'Russia, OH'],
     ['South B', 'South Bend, IN'],
   ])('ranks the best match of %j first: %s', (query, expectedLabel) => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);
@@ -149,6 +156,7 @@ describe('ZIP codes', () => {
     ['2134', 'Allston, MA 02134'],
     ['Boston MA 2134', 'Allston, MA 02134'],
     ['Portland 4101', 'Portland, ME 04101'],
+    ['84048', 'Lehi, UT 84048'],
     ['00901', 'San Juan, PR 00901'],
     ['Birmingham 35203', 'Birmingham, AL 35203'],
     ['29 Palms CA 92277', 'Twentynine Palms, CA 92277'],
@@ -193,6 +201,7 @@ describe('no results', () => {
     'Tokyo',
     'Mexico City',
     'Germany',
+    'France',
     'M5V 3L9',
     'SW1A 1AA',
     '75001 Paris, France',
@@ -206,7 +215,7 @@ describe('no results', () => {
     expect(searchPlaces(query)).toEqual([]);
   });
 
-  test.each(['00000', '123456', '...', '🙂🙂', 'asdfgh', 'constructor'])(
+  test.each(['00000', '123456', '...', '🙂🙂', 'asdfgh', 'USA', 'constructor'])(
     'returns nothing for %j, which is no place',
     (query) => {
       expect(searchPlaces(query)).toEqual([]);

@@ -21,6 +21,10 @@ function isOntarioCity({ foreignPlaceKeys }: Gazetteer, words: string[]): boolea
 function matchTowns(gazetteer: Gazetteer, words: string[]): TownMatch[] {
   const matches = matchAsTyped(gazetteer, words);
   if (matches.some(isConfidentMatch)) return matches;
+  // "France" is the country, not a prefix of Francestown, NH.
+  if (gazetteer.countryKeys.has(getMatchKey(words))) {
+    return matches.filter(({ kind }) => kind !== 'namePrefix');
+  }
 
   const corrections = findCorrections(gazetteer, words).filter(
     ({ prominence }) => matches.length === 0 || prominence >= MIN_CORRECTION_PROMINENCE,

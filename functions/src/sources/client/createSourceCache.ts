@@ -17,8 +17,11 @@ export interface CachePolicy<Value> {
   schema: z.ZodType<Value>;
   /** Returns how long `value` is served without a call to the source. */
   getFreshMs: (value: Value) => number;
-  /** How long after its fetch a value is still served when the source fails. */
-  retentionMs: number;
+  /**
+   * How long after its fetch a value is still served when the source fails. Without it, a stale
+   * value is never served.
+   */
+  retentionMs?: number;
 }
 
 export interface Cached<Value> {
@@ -76,10 +79,11 @@ export function createSourceCache({ firestore, getNow }: ServerContext): SourceC
   async function writeEntry<Value>(documentId: string, policy: CachePolicy<Value>, value: Value) {
     const json = JSON.stringify(value);
     const fetchedAt = getNow();
+    const freshMs = policy.getFreshMs(value);
     const dates = {
       fetchedAt,
-      staleAt: addMilliseconds(fetchedAt, policy.getFreshMs(value)),
-      deleteAt: addMilliseconds(fetchedAt, policy.retentionMs),
+      staleAt: addMilliseconds(fetchedAt, freshMs),
+      deleteAt: addMilliseconds(fetchedAt, policy.retentionMs ?? freshMs),
     };
     await collection.doc(documentId).set({ gzippedJson: gzipSync(json), ...dates });
     return { json, ...dates };
