@@ -11,6 +11,8 @@ test.each([
   ['KROGER COMPANY, THE', 'Kroger Company, The'],
   ["DEVIL'S SWAMP", "Devil's Swamp"],
   ["O'FALLON/MCKEES ROCKS", "O'Fallon/McKees Rocks"],
+  ['MC KEES ROCKS', 'McKees Rocks'],
+  ['SUN VALLEY TBA', 'Sun Valley TBA'],
   ['U.S. OIL PLANT II', 'U.S. Oil Plant II'],
   ['PEÑUELAS', 'Peñuelas'],
   ['Former DuPont site', 'Former DuPont site'],

@@ -6,7 +6,7 @@ const ACRONYMS = new Set([
   'AFB', 'EPA', 'ISD', 'NASA', 'NREL', 'US', 'USA', 'USAF', 'USARMY', 'USDA', 'USDOE', 'USDOI',
   'USDOT', 'USEPA', 'USN', 'USNAVY',
   // Utilities, industry and contaminants
-  'CAFO', 'DBA', 'HMA', 'MUD', 'NRDA', 'PCE', 'POTW', 'PUD', 'TCE', 'UD', 'VOC', 'WCID',
+  'CAFO', 'DBA', 'HMA', 'MUD', 'NRDA', 'PCE', 'POTW', 'PUD', 'TBA', 'TCE', 'UD', 'VOC', 'WCID',
   // Companies
   'ABC', 'ADM', 'AK', 'ATI', 'BASF', 'BFI', 'GAF', 'GE', 'IBM', 'ITT', 'KOA', 'RCA', 'USG', 'USS',
 ]);
@@ -22,6 +22,8 @@ const ABBREVIATIONS_WITHOUT_VOWEL = new Set([
 const MINOR_WORDS = new Set(['AND', 'AT', 'BY', 'FOR', 'IN', 'OF', 'ON', 'THE', 'TO']);
 
 const WORD_PATTERN = /[\p{L}\d]+(?:['’]S\b)?/gu;
+/** The postal spelling of McKeesport is "MC KEESPORT". */
+const DETACHED_MC_PATTERN = /\bMC (?=[A-Z]{3})/g;
 const ORDINAL_PATTERN = /^\d+(ST|ND|RD|TH)$/;
 
 function isAcronym(word: string): boolean {
@@ -47,5 +49,6 @@ function convertWord(word: string, offset: number, text: string): string {
  * cased and is returned unchanged. Do not pass a state code: `CO` is read as "Company".
  */
 export function toTitleCase(text: string): string {
-  return /\p{Ll}/u.test(text) ? text : text.replace(WORD_PATTERN, convertWord);
+  if (/\p{Ll}/u.test(text)) return text;
+  return text.replace(DETACHED_MC_PATTERN, 'MC').replace(WORD_PATTERN, convertWord);
 }
