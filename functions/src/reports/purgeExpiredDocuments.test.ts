@@ -66,6 +66,20 @@ test('deletes cache documents by deleteAt, not by staleAt', async () => {
   expect(await readDocuments('sourceCache')).toMatchObject([{ name: 'stale' }]);
 });
 
+test('deletes under 10 MiB of cache documents per transaction', async () => {
+  const document = { gzippedJson: Buffer.alloc(1_000_000), deleteAt: subHours(NOW, 1) };
+  await Promise.all(
+    Array.from({ length: 11 }, () => firestore.collection('sourceCache').add(document)),
+  );
+  const transactionSpy = jest.spyOn(firestore, 'runTransaction');
+
+  await purgeAt(NOW);
+
+  const pages = await Promise.all(transactionSpy.mock.results.map(({ value }) => value));
+  const maxPageSize = Math.max(...pages.map(({ size }) => size));
+  expect(maxPageSize * document.gzippedJson.length).toBeLessThan(10 * 2 ** 20);
+});
+
 describe('with 5 more expired reports than fit in a page', () => {
   beforeEach(() =>
     storeReports(buildReports(PURGE_PAGE_SIZE + 5, { observedAt: EXPIRED_OBSERVED_AT })),

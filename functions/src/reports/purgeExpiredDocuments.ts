@@ -4,13 +4,15 @@ import { SOURCE_CACHE_COLLECTION } from '../sources/client/sourceCacheCollection
 import { CONTRIBUTORS_COLLECTION, FLAGS_COLLECTION, REPORTS_COLLECTION } from './collections';
 
 export const PURGE_PAGE_SIZE = 500;
+/** A transaction can delete at most 10 MiB, and a cache document holds up to 1 MiB. */
+const CACHE_PURGE_PAGE_SIZE = 9;
 
-const PURGED_COLLECTIONS = [
-  REPORTS_COLLECTION,
-  FLAGS_COLLECTION,
-  CONTRIBUTORS_COLLECTION,
-  SOURCE_CACHE_COLLECTION,
-];
+const PAGE_SIZE_BY_COLLECTION = {
+  [REPORTS_COLLECTION]: PURGE_PAGE_SIZE,
+  [FLAGS_COLLECTION]: PURGE_PAGE_SIZE,
+  [CONTRIBUTORS_COLLECTION]: PURGE_PAGE_SIZE,
+  [SOURCE_CACHE_COLLECTION]: CACHE_PURGE_PAGE_SIZE,
+};
 
 /** The transaction keeps a document that is renewed between the query and the delete. */
 function deletePage(query: Query): Promise<QuerySnapshot> {
@@ -21,16 +23,20 @@ function deletePage(query: Query): Promise<QuerySnapshot> {
   });
 }
 
-async function purgeCollection(collection: CollectionReference, now: Date): Promise<number> {
+async function purgeCollection(
+  collection: CollectionReference,
+  now: Date,
+  pageSize: number,
+): Promise<number> {
   const query = collection
     .where('deleteAt', '<', now)
     .orderBy('deleteAt')
     .select('deleteAt')
-    .limit(PURGE_PAGE_SIZE);
+    .limit(pageSize);
 
   let page = await deletePage(query);
   let deletedCount = page.size;
-  while (page.size === PURGE_PAGE_SIZE) {
+  while (page.size === pageSize) {
     // Without the cursor, Firestore would scan the index entries of every deleted page again.
     page = await deletePage(query.startAfter(page.docs.at(-1)));
     deletedCount += page.size;
@@ -48,8 +54,9 @@ export async function purgeExpiredDocuments({
 }: ServerContext): Promise<Record<string, number>> {
   const now = getNow();
   const deletedCounts: Record<string, number> = {};
-  for (const collectionId of PURGED_COLLECTIONS) {
-    deletedCounts[collectionId] = await purgeCollection(firestore.collection(collectionId), now);
+  for (const [collectionId, pageSize] of Object.entries(PAGE_SIZE_BY_COLLECTION)) {
+    const collection = firestore.collection(collectionId);
+    deletedCounts[collectionId] = await purgeCollection(collection, now, pageSize);
   }
   return deletedCounts;
 }
