@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 import { CALLABLE_CONTRACT } from '@waft/core';
+import { GENERATED_GAZETTEER_PATH } from '../scripts/gazetteer/generatedGazetteerPath';
 import { createTestFirestore } from '../test/createTestFirestore';
 import {
   buildRefusal,
@@ -54,16 +54,21 @@ const firestore = createTestFirestore();
 let fetchStub;
 let functions;
 
-beforeEach(() => {
-  fetchStub = jest.fn(async () => new Response(null, { status: 500 }));
-  functions = createFunctions({
+function createTestFunctions(overrides = {}) {
+  return createFunctions({
     firestore,
     fetch: fetchStub,
     airNowApiKey: 'test-key',
     contactAddress: 'team@example.com',
-    gazetteerPath: path.join(__dirname, '../generated/gazetteer.json'),
+    gazetteerPath: GENERATED_GAZETTEER_PATH,
     getNow: () => NOW,
+    ...overrides,
   });
+}
+
+beforeEach(() => {
+  fetchStub = jest.fn(async () => new Response(null, { status: 500 }));
+  functions = createTestFunctions();
 });
 
 function callFunction(name, data, uid = 'caller') {
@@ -143,4 +148,18 @@ test('sends airNowApiKey to AirNow', async () => {
   await callFunction('getAirQuality', DENVER);
 
   expect(new Request(...fetchStub.mock.calls[0]).url).toMatch(/airnowapi\.org.*=test-key/);
+});
+
+test('sends airNowApiKey without the newline that ends a secret set from a file', async () => {
+  functions = createTestFunctions({ airNowApiKey: 'test-key\n' });
+
+  await callFunction('getAirQuality', DENVER);
+
+  expect(fetchStub.mock.lastCall[0].searchParams.get('API_KEY')).toBe('test-key');
+});
+
+test('reports not_configured for a blank airNowApiKey', async () => {
+  functions = createTestFunctions({ airNowApiKey: ' ' });
+
+  expect(await callFunction('getAirQuality', DENVER)).toMatchObject({ reason: 'not_configured' });
 });

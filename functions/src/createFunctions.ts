@@ -54,8 +54,9 @@ export interface FunctionsDependencies {
   getNow?: () => Date;
 }
 
+/** A secret that is set from a file ends with a newline. */
 function readSetting(setting: string | SecretParam | StringParam): string {
-  return typeof setting === 'string' ? setting : setting.value();
+  return (typeof setting === 'string' ? setting : setting.value()).trim();
 }
 
 function createContext({
