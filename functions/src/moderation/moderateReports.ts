@@ -10,5 +10,7 @@ const program = createModerationProgram({
 
 program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof ModerationError)) throw error;
-  program.error(`error: ${error.message}`);
+  console.error(`error: ${error.message}`);
+  // `process.exit` would cancel the rollback that releases the lock on the report.
+  process.exitCode = 1;
 });
