@@ -4,7 +4,7 @@ import type { CallerContext } from '../context';
 import { createRefusal } from '../createRefusal';
 import { getContributorsCollection, getFlagsCollection, getReportsCollection } from './collections';
 import { FORMAT_VERSION } from './documents';
-import { requireActiveContributor } from './requireActiveContributor';
+import { runContributorTransaction } from './runContributorTransaction';
 
 export async function flagReport(
   context: CallerContext,
@@ -14,8 +14,7 @@ export async function flagReport(
   const reportReference = getReportsCollection(firestore).doc(reportId);
   const flagReference = getFlagsCollection(firestore).doc(`${reportId}_${uid}`);
 
-  await firestore.runTransaction(async (transaction) => {
-    const quota = await requireActiveContributor(context, transaction);
+  await runContributorTransaction(context, async (transaction, quota) => {
     if ((await transaction.get(flagReference)).exists) return;
 
     const report = (await transaction.get(reportReference)).data();

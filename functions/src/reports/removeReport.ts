@@ -2,7 +2,7 @@ import type { RequestOf, ResponseOf } from '@waft/core';
 import type { CallerContext } from '../context';
 import { createRefusal } from '../createRefusal';
 import { getReportsCollection } from './collections';
-import { requireActiveContributor } from './requireActiveContributor';
+import { runContributorTransaction } from './runContributorTransaction';
 
 export async function removeReport(
   context: CallerContext,
@@ -10,8 +10,7 @@ export async function removeReport(
 ): Promise<ResponseOf<'removeReport'>> {
   const reportReference = getReportsCollection(context.firestore).doc(reportId);
 
-  await context.firestore.runTransaction(async (transaction) => {
-    await requireActiveContributor(context, transaction);
+  await runContributorTransaction(context, async (transaction) => {
     const report = (await transaction.get(reportReference)).data();
     if (!report) throw createRefusal('report_not_found');
     if (report.contributorId !== context.uid) throw createRefusal('not_owner');

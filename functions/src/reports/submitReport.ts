@@ -12,7 +12,7 @@ import { createRefusal } from '../createRefusal';
 import { isInCoverage } from '../geocoding/isInCoverage';
 import { getContributorsCollection, getReportsCollection } from './collections';
 import { toReportDocument, toSmellReport } from './reportMapping';
-import { requireActiveContributor } from './requireActiveContributor';
+import { runContributorTransaction } from './runContributorTransaction';
 
 const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 
@@ -51,8 +51,7 @@ export function submitReport(
   const { firestore, uid } = context;
   const reportReference = getReportsCollection(firestore).doc(request.id);
 
-  return firestore.runTransaction(async (transaction) => {
-    const quota = await requireActiveContributor(context, transaction);
+  return runContributorTransaction(context, async (transaction, quota) => {
     const storedReport = (await transaction.get(reportReference)).data();
     // A retry is answered before the time and quota checks, which it may no longer pass.
     if (storedReport) {

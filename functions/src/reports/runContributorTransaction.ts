@@ -1,5 +1,6 @@
 import { DAY_MS } from '@waft/core';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 import type { CallerContext } from '../context';
 import { createRefusal } from '../createRefusal';
 import { getContributorsCollection } from './collections';
@@ -9,10 +10,9 @@ const QUOTA_WINDOW_MS = DAY_MS;
 
 /**
  * Returns the caller's quota document as of now: the writes of the last 24 h and a new `deleteAt`.
- * Refuses a deleted contributor. Every write starts with this read, which serializes it with the
- * caller's other writes and with deleteContributorData.
+ * Refuses a deleted contributor.
  */
-export async function requireActiveContributor(
+async function requireActiveContributor(
   { firestore, getNow, uid }: CallerContext,
   transaction: Transaction,
 ): Promise<QuotaDocument> {
@@ -29,4 +29,28 @@ export async function requireActiveContributor(
     flagTimes: contributor?.flagTimes.filter(isInQuotaWindow) ?? [],
     deleteAt: Timestamp.fromMillis(nowMs + QUOTA_WINDOW_MS),
   };
+}
+
+/**
+ * Runs `applyUpdate` in a transaction that first reads the caller's quota, which serializes it with
+ * the caller's other writes and with deleteContributorData.
+ *
+ * `applyUpdate` must throw any refusal before its first write, because a refusal commits. The SDK
+ * does not await a rollback, so an instance that is suspended after its response could keep the
+ * locks.
+ */
+export async function runContributorTransaction<Result>(
+  context: CallerContext,
+  applyUpdate: (transaction: Transaction, quota: QuotaDocument) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.firestore.runTransaction(async (transaction) => {
+    try {
+      return await applyUpdate(transaction, await requireActiveContributor(context, transaction));
+    } catch (error) {
+      if (error instanceof HttpsError) return error;
+      throw error;
+    }
+  });
+  if (result instanceof HttpsError) throw result;
+  return result;
 }
