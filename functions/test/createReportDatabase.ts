@@ -1,6 +1,5 @@
-import { getReportsCollection } from '../src/reports/collections';
+import { writeReports } from '../../dev/functions/src/seed/writeReports';
 import { flagReport } from '../src/reports/flagReport';
-import { toReportDocument } from '../src/reports/reportMapping';
 import { createTestFirestore } from './createTestFirestore';
 import { buildReport, NOW } from './reportFactories';
 
@@ -13,11 +12,7 @@ export function createReportDatabase() {
   }
 
   async function storeReports(reports) {
-    const batch = firestore.batch();
-    for (const report of reports) {
-      batch.set(getReportsCollection(firestore).doc(report.id), toReportDocument(report));
-    }
-    await batch.commit();
+    await writeReports(firestore, reports);
     return reports;
   }
 

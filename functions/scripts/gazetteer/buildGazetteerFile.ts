@@ -33,14 +33,14 @@ function selectCities(postalRows: PostalRow[]): Map<string, City> {
   const postalRowsByTownId = groupBy(postalRows, ({ name, stateCode }) =>
     getTownId(name, stateCode),
   );
-  const isNamesake = (city: City) =>
+  const isFarFromItsZipCodes = (city: City) =>
     postalRowsByTownId
       .get(getTownId(city.name, city.stateCode))
       ?.every((row) => getDistanceMiles(row, city) > MAX_CITY_TO_ZIP_MILES);
   // A later Map entry replaces an earlier one.
   return new Map(
     readUsCities()
-      .filter((city) => !isNamesake(city))
+      .filter((city) => !isFarFromItsZipCodes(city))
       .sort((first, second) => first.population - second.population)
       .map((city) => [getTownId(city.name, city.stateCode), city]),
   );

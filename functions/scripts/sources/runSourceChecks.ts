@@ -3,10 +3,9 @@ import { searchAddresses } from '../../src/geocoding/census/searchAddresses';
 import { MAX_MONITOR_DISTANCE_MILES } from '../../src/sources/airQuality/buildAirQuality';
 import { fetchAqiReadings } from '../../src/sources/airQuality/fetchAqiReadings';
 import { fetchConcentrations } from '../../src/sources/airQuality/fetchConcentrations';
-import { createFetchJson, type HttpOptions } from '../../src/sources/client/createFetchJson';
+import type { HttpOptions } from '../../src/sources/client/createFetchJson';
 import { catchSourceError, SourceError } from '../../src/sources/client/SourceError';
-import type { SourceClient } from '../../src/sources/createSourceClient';
-import { getAreaCell } from '../../src/sources/epa/areaCache';
+import { getAreaCell } from '../../src/sources/epa/getAreaCell';
 import { FALLBACK_ECHO_QUERY, PRIMARY_ECHO_QUERY } from '../../src/sources/facilities/echoQueries';
 import { fetchFacilities } from '../../src/sources/facilities/fetchFacilities';
 import { SOURCE_DEADLINE_MS } from '../../src/sources/resolveLayer';
@@ -18,6 +17,7 @@ import {
   fetchLatestWindReading,
   fetchWindReadings,
 } from '../../src/sources/wind/fetchWindReadings';
+import { createUncachedClient } from './createUncachedClient';
 
 /** Every source has data for north Denver, so an empty result is a failure. */
 const POINT = { lat: 39.78, lon: -104.96 };
@@ -37,16 +37,9 @@ export interface SourceCheckResult {
 type SourceCheck = (signal: AbortSignal) => Promise<unknown[]>;
 
 function buildChecks(options: SourceCheckOptions): Record<string, SourceCheck> {
-  const fetchJson = createFetchJson(options);
+  const uncachedClient = createUncachedClient(options);
+  const { fetchJson } = uncachedClient;
   const now = new Date();
-  const uncachedClient: SourceClient = {
-    fetchJson,
-    getCached: async (_policy, _key, load) => ({
-      value: await load(),
-      fetchedAt: now.toISOString(),
-    }),
-    createTimeoutSignal: (timeoutMs) => AbortSignal.timeout(timeoutMs),
-  };
   const { circle } = getAreaCell(POINT);
   let stations: Station[] = [];
 

@@ -2,10 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { warn } from 'firebase-functions/logger';
 import { createTestFirestore } from '../../test/createTestFirestore';
+import { getGazetteer } from '../../test/getGazetteer';
 import { SOURCE_CACHE_COLLECTION } from '../sources/client/sourceCacheCollection';
 import { createSourceClient } from '../sources/createSourceClient';
 import { geocode } from './geocode';
-import { getGazetteer } from './test/getGazetteer';
 
 jest.mock('firebase-functions/logger');
 
@@ -14,7 +14,7 @@ const REQUEST = { query: '4600 Humboldt St, Denver, CO 80216' };
 
 const firestore = createTestFirestore();
 
-/** Synthetic, in the shape of the recorded replies. */
+/** Synthetic, in the shape of the recorded responses. */
 function buildMatch(overrides = {}) {
   return {
     matchedAddress: '4600 HUMBOLDT ST, DENVER, CO, 80216',
@@ -24,12 +24,12 @@ function buildMatch(overrides = {}) {
   };
 }
 
-function buildReply(addressMatches) {
+function buildResponse(addressMatches) {
   return Response.json({ result: { addressMatches } });
 }
 
 function createContext(addressMatches = [buildMatch()]) {
-  const fetch = jest.fn(async () => buildReply(addressMatches));
+  const fetch = jest.fn(async () => buildResponse(addressMatches));
   const getNow = jest.fn(() => NOW);
   const createTimeoutSignal = jest.fn(() => new AbortController().signal);
   const options = { firestore, getNow, fetch, createTimeoutSignal, userAgent: 'test' };
@@ -186,7 +186,7 @@ describe.each([
   ['HTML', () => new Response(`<html>Rejected: ${REQUEST.query}</html>`)],
   ['truncated JSON', () => new Response('{"result":{"addressMatches":[{"matchedAdd')],
   ['an error inside HTTP 200', () => Response.json({ errors: [REQUEST.query] })],
-  ['only malformed matches', () => buildReply([buildMatch({ coordinates: null })])],
+  ['only malformed matches', () => buildResponse([buildMatch({ coordinates: null })])],
   [
     'a hang',
     (signal, timeoutController) =>

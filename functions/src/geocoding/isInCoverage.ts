@@ -1,6 +1,6 @@
 import type * as CountryCoder from '@rapideditor/country-coder';
 import type { Coordinates } from '@waft/core';
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '../createLazyGetter';
 import { isNearUsLand } from './isNearUsLand';
 
 // The module indexes every country when it loads, which a static import would add to the cold

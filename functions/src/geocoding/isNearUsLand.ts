@@ -4,7 +4,7 @@ import CheapRuler from 'cheap-ruler';
 import { feature } from 'topojson-client';
 import nationJson from 'us-atlas/nation-10m.json';
 import { z } from 'zod';
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '../createLazyGetter';
 
 /** Includes the piers, keys and harbors that the 1:10,000,000 outline omits. */
 const SHORE_MARGIN_KM = 15;

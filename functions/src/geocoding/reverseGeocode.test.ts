@@ -1,5 +1,5 @@
+import { getGazetteer } from '../../test/getGazetteer';
 import { reverseGeocode } from './reverseGeocode';
-import { getGazetteer } from './test/getGazetteer';
 
 test.each([
   ['Elyria-Swansea', 39.7877, -104.9611, 'Denver, CO'],

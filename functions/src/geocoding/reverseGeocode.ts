@@ -14,7 +14,7 @@ export function reverseGeocode(
 ): ResponseOf<'reverseGeocode'> {
   if (!isInCoverage(request)) return { isInCoverage: false, label: null };
 
-  const zipPoint = getGazetteer().getSpatialIndex().findNearestZipPoint(request);
+  const [zipPoint] = getGazetteer().getSpatialIndex().findNearest(request, { maxCount: 1 });
   const label = zipPoint ? formatTownLabel(getCityName(zipPoint), zipPoint.stateCode) : null;
   return { isInCoverage: true, label };
 }

@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@waft/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import {
   NO_TIMEOUT,
@@ -13,12 +12,7 @@ import { SourceError } from './client/SourceError';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 const POLICY = { name: 'test', schema: z.string(), getFreshMs: () => HOUR_MS, retentionMs: DAY_MS };
 const SOURCE = {
@@ -60,7 +54,7 @@ describe('with a cached value', () => {
   });
 
   test('the same instance reads it without Firestore', async () => {
-    await firestore.recursiveDelete(firestore.collection('sourceCache'));
+    await harness.firestore.recursiveDelete(harness.firestore.collection('sourceCache'));
 
     expect(await getCached(async () => 'second')).toEqual(FIRST_ENTRY);
   });
@@ -139,7 +133,7 @@ test('gives cache, quota and back-off documents the Timestamps that the purge ne
   harness.stubRequests(/./, respondWithStatus(429));
   await Promise.allSettled([getCached(async () => 'value'), requestFromNewInstance()]);
 
-  const { docs } = await firestore.collection('sourceCache').get();
+  const { docs } = await harness.firestore.collection('sourceCache').get();
 
   expect(docs.map((document) => document.data())).toMatchObject(
     Array(3).fill({ staleAt: expect.any(Timestamp), deleteAt: expect.any(Timestamp) }),

@@ -1,5 +1,4 @@
 import { CALLABLE_CONTRACT, HOUR_MS } from '@waft/core';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import {
   buildAirNowCurrentRow,
@@ -14,12 +13,7 @@ import { getAirQuality } from './getAirQuality';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 const NO_MONITOR_NEARBY = { status: 'unavailable', reason: 'no_monitor_nearby' };
 const TONOPAH = { lat: 38.067, lon: -117.23 };
@@ -90,7 +84,7 @@ test('clamps the bounding box at the antimeridian', async () => {
 
 test('makes no request after 450 in the clock hour', async () => {
   const hourIndex = Math.floor(NOW.getTime() / HOUR_MS);
-  await firestore.doc(`sourceCache/quota:airnow:${hourIndex}`).set({ requestCount: 450 });
+  await harness.firestore.doc(`sourceCache/quota:airnow:${hourIndex}`).set({ requestCount: 450 });
 
   expect(await getAirQuality(harness.context, DENVER)).toEqual(SOURCE_FAILED);
   expect(harness.requests).toEqual([]);

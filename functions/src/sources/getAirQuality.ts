@@ -38,7 +38,7 @@ export function getAirQuality(
 ): Promise<ResponseOf<'getAirQuality'>> {
   const { fetchJson, getCached, createTimeoutSignal } = context.sourceClient;
 
-  return resolveLayer(context, point, async () => {
+  return resolveLayer(point, async () => {
     const apiKey = context.getAirNowApiKey();
     if (!apiKey) return { status: 'unavailable', reason: 'not_configured' };
 

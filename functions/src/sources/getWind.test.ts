@@ -1,5 +1,4 @@
 import { CALLABLE_CONTRACT, DAY_MS, getDestination, MINUTE_MS, SECOND_MS } from '@waft/core';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import {
   buildNwsObservation,
@@ -12,12 +11,7 @@ import { getWind } from './getWind';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 const NO_STATION_NEARBY = { status: 'unavailable', reason: 'no_station_nearby' };
 const respondNotFound = respondWithJson({ title: 'Not Found', status: 404 }, 404);

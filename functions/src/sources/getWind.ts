@@ -8,7 +8,7 @@ export function getWind(
   context: SourceContext,
   point: RequestOf<'getWind'>,
 ): Promise<ResponseOf<'getWind'>> {
-  return resolveLayer(context, point, async () => {
+  return resolveLayer(point, async () => {
     const { station, reading, fetchedAt } = await findStationReading(context, point);
     return { status: 'ok', data: toWind(reading, station, point), fetchedAt };
   });

@@ -1,5 +1,4 @@
 import { CALLABLE_CONTRACT, DAY_MS, HOUR_MS, MINUTE_MS } from '@waft/core';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import {
   buildNwsObservation,
@@ -12,12 +11,7 @@ import { getWindHistory } from './getWindHistory';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 const getHourIndex = (time) => Math.floor(new Date(time).getTime() / HOUR_MS);
 

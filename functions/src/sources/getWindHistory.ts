@@ -10,7 +10,7 @@ export function getWindHistory(
   context: SourceContext,
   point: RequestOf<'getWindHistory'>,
 ): Promise<ResponseOf<'getWindHistory'>> {
-  return resolveLayer(context, point, async () => {
+  return resolveLayer(point, async () => {
     const signal = context.sourceClient.createTimeoutSignal(SOURCE_DEADLINE_MS);
     const { station } = await findStationReading(context, point);
     const { value, fetchedAt } = await loadHourlyReadings(context, station.id, signal);

@@ -6,7 +6,6 @@ import {
   SECOND_MS,
 } from '@waft/core';
 import { hashToFraction } from '../../../dev/functions/src/hashToFraction';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import {
   buildEchoRow,
@@ -20,12 +19,7 @@ import { listFacilities } from './listFacilities';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 /** Names and streets are random letters, which compress worse than real ones. */
 function buildScatteredRows(rowCount, radiusMiles) {
@@ -70,15 +64,20 @@ test('lists the facilities within radiusMiles, nearest first', async () => {
   ]);
 });
 
-test('returns an empty list for an area without facilities', async () => {
-  const result = await listFacilities(harness.context, {
-    lat: 38.07,
-    lon: -117.23,
-    radiusMiles: 5,
+describe('in an area without facilities', () => {
+  const EMPTY_AREA = { lat: 38.07, lon: -117.23, radiusMiles: 5 };
+
+  test('returns an empty list', async () => {
+    const result = await listFacilities(harness.context, EMPTY_AREA);
+
+    expect(result).toMatchObject({ status: 'ok', data: [] });
   });
 
-  expect(result).toMatchObject({ status: 'ok', data: [] });
-  expect(harness.requests).toHaveLength(1);
+  test('does not query the fallback layer', async () => {
+    await listFacilities(harness.context, EMPTY_AREA);
+
+    expect(harness.requests).toHaveLength(1);
+  });
 });
 
 test('serves 10 miles in one corner of a cell from a 2-mile load in the opposite corner', async () => {
@@ -109,7 +108,7 @@ test('stores the largest accepted result, 10,000 rows, in under 1 MiB', async ()
 
   const { data } = await listFacilities(harness.context, { ...DENVER, radiusMiles: 10 });
 
-  const { docs } = await firestore.collection('sourceCache').get();
+  const { docs } = await harness.firestore.collection('sourceCache').get();
   expect(data).toHaveLength(10_000);
   expect(docs[0].get('gzippedJson').length).toBeLessThan(1_000_000);
 });

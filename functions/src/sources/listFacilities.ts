@@ -2,7 +2,8 @@ import { facilitySchema, type Facility, type RequestOf, type ResponseOf } from '
 import { z } from 'zod';
 import type { CachePolicy } from './client/createSourceCache';
 import { resolveOrNull } from './client/SourceError';
-import { EPA_CACHE_LIFETIME, getAreaCell } from './epa/areaCache';
+import { EPA_CACHE_LIFETIME } from './epa/epaSources';
+import { getAreaCell } from './epa/getAreaCell';
 import { FALLBACK_ECHO_QUERY, PRIMARY_ECHO_QUERY } from './facilities/echoQueries';
 import { fetchFacilities } from './facilities/fetchFacilities';
 import { resolveLayer, SOURCE_DEADLINE_MS } from './resolveLayer';
@@ -24,7 +25,7 @@ export function listFacilities(
 ): Promise<ResponseOf<'listFacilities'>> {
   const { fetchJson, getCached, createTimeoutSignal } = context.sourceClient;
 
-  return resolveLayer(context, area, async () => {
+  return resolveLayer(area, async () => {
     const primarySignal = createTimeoutSignal(PRIMARY_DEADLINE_MS);
     const fallbackSignal = createTimeoutSignal(SOURCE_DEADLINE_MS);
     const { key, circle } = getAreaCell(area);

@@ -1,17 +1,11 @@
 import { CALLABLE_CONTRACT } from '@waft/core';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import { buildCimcRow, DENVER_AREA, respondWithJson } from '../../test/sources/sourceFactories';
 import { listSites } from './listSites';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 test('returns a response that matches the contract', async () => {
   const result = await listSites(harness.context, DENVER_AREA);

@@ -2,7 +2,8 @@ import type { RequestOf, ResponseOf } from '@waft/core';
 import { z } from 'zod';
 import type { CachePolicy } from './client/createSourceCache';
 import { catchSourceError, resolveOrNull, SourceError } from './client/SourceError';
-import { EPA_CACHE_LIFETIME, getAreaCell } from './epa/areaCache';
+import { EPA_CACHE_LIFETIME } from './epa/epaSources';
+import { getAreaCell } from './epa/getAreaCell';
 import { resolveLayer, SOURCE_DEADLINE_MS } from './resolveLayer';
 import { selectWithinRadius } from './selectWithinRadius';
 import { fetchCleanups } from './sites/fetchCleanups';
@@ -29,7 +30,7 @@ export function listSites(
 ): Promise<ResponseOf<'listSites'>> {
   const { fetchJson, getCached, createTimeoutSignal } = context.sourceClient;
 
-  return resolveLayer(context, area, async () => {
+  return resolveLayer(area, async () => {
     const signal = createTimeoutSignal(SOURCE_DEADLINE_MS);
     const { key, circle } = getAreaCell(area);
 

@@ -68,7 +68,7 @@ test.each(
     'AirNow concentrations': (fetchJson) => fetchConcentrations(buildAirNowOptions(fetchJson), box),
   }),
 )('%s rejects arbitrary JSON with a SourceError', async (_name, fetchValue) => {
-  // An empty array is a valid AirNow reply.
+  // An empty array is a valid AirNow response.
   const bodyArbitrary = fc.jsonValue().filter((body) => JSON.stringify(body) !== '[]');
 
   await fc.assert(

@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@waft/core';
 import { warn } from 'firebase-functions/logger';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { AIRNOW_API_KEY, createSourceHarness } from '../../test/sources/createSourceHarness';
 import {
   buildCimcRow,
@@ -19,12 +18,7 @@ import { listSites } from './listSites';
 
 jest.mock('firebase-functions/logger');
 
-const firestore = createTestFirestore();
-let harness;
-
-beforeEach(() => {
-  harness = createSourceHarness(firestore);
-});
+const harness = createSourceHarness();
 
 const ARCGIS_BODIES = {
   errorBody: { error: { code: 400, message: 'Invalid query parameters.' } },
@@ -66,7 +60,7 @@ function listFaults({ errorBody, malformedBody }) {
 
 /** Ends a back-off period without moving the clock, which could expire a cached failure. */
 async function deleteBackoffDocuments() {
-  const { docs } = await firestore.collection('sourceCache').select().get();
+  const { docs } = await harness.firestore.collection('sourceCache').select().get();
   await Promise.all(
     docs.filter(({ id }) => id.startsWith('backoff:')).map(({ ref }) => ref.delete()),
   );
@@ -246,20 +240,13 @@ describe.each(
   });
 
   test('is unavailable within 8 s when the cache hangs', async () => {
-    const timeouts = [];
-    const sourceClient = {
-      getCached: () => new Promise(() => undefined),
-      createTimeoutSignal(timeoutMs) {
-        const controller = new AbortController();
-        timeouts.push({ timeoutMs, controller });
-        return controller.signal;
-      },
-    };
+    const getCached = () => new Promise(() => undefined);
+    const sourceClient = { ...harness.context.sourceClient, getCached };
+    jest.useFakeTimers();
 
     const result = loadLayer({ ...harness.context, sourceClient }, DENVER_AREA);
-    for (const { timeoutMs, controller } of timeouts) {
-      if (timeoutMs < 8 * SECOND_MS) controller.abort();
-    }
+    jest.advanceTimersByTime(8 * SECOND_MS - 1);
+    jest.useRealTimers();
 
     expect(await result).toEqual(SOURCE_FAILED);
   });

@@ -1,6 +1,5 @@
 import { getDestination, HOUR_MS, RADIUS_MILES_OPTIONS } from '@waft/core';
 import { hashToFraction } from '../../../dev/functions/src/hashToFraction';
-import { createTestFirestore } from '../../test/createTestFirestore';
 import { createSourceHarness } from '../../test/sources/createSourceHarness';
 import { DENVER } from '../../test/sources/sourceFactories';
 import { getAirQuality } from './getAirQuality';
@@ -11,10 +10,9 @@ import { listSites } from './listSites';
 const LOAD_COUNT = 1000;
 const METRO_RADIUS_MILES = 20;
 
-const firestore = createTestFirestore();
+const harness = createSourceHarness();
 
 test('1,000 area loads across a metro in an hour make 20 times fewer requests than no cache', async () => {
-  const harness = createSourceHarness(firestore);
   const statuses = new Set();
   let coldLoadRequestCount;
 

@@ -2,18 +2,20 @@ import { createFakeFetch } from '../../../dev/functions/src/createFakeFetch';
 import { createFakeEpa } from '../../../dev/functions/src/epa/createFakeEpa';
 import { loadEpaRows } from '../../../dev/functions/src/epa/loadEpaRows';
 import { createSourceClient } from '../../src/sources/createSourceClient';
+import { createTestFirestore } from '../createTestFirestore';
 import { NOW } from './sourceFactories';
 
 export const AIRNOW_API_KEY = 'test-airnow-key';
 
 /**
- * Connects a handler context to the fake sources and to a virtual clock. Time passes only through
- * `advanceTime` and `hangUntilTimeout`, so no test waits and none depends on the machine's speed.
+ * Call once at the top of a test file. Connects a handler context to the fake sources and to a
+ * virtual clock, and resets them before each test. Time passes only through `advanceTime` and
+ * `hangUntilTimeout`, so no test waits and none depends on the machine's speed.
  */
-export function createSourceHarness(firestore) {
-  let nowMs = NOW.getTime();
-  let stubs = [];
-  const requests = [];
+export function createSourceHarness() {
+  const firestore = createTestFirestore();
+  let nowMs;
+  let stubs;
   const deadlinesBySignal = new WeakMap();
   const getNow = () => new Date(nowMs);
   const fakeFetch = createFakeFetch({ getNow });
@@ -25,7 +27,7 @@ export function createSourceHarness(firestore) {
   }
 
   async function fetch(url, init) {
-    requests.push({ url, remainingMs: deadlinesBySignal.get(init.signal) - nowMs });
+    harness.requests.push({ url, remainingMs: deadlinesBySignal.get(init.signal) - nowMs });
     const stub = stubs.findLast(({ urlPattern }) => urlPattern.test(url.href));
     return (stub?.respond ?? fakeFetch)(url, init);
   }
@@ -44,11 +46,10 @@ export function createSourceHarness(firestore) {
     stubs.push({ urlPattern, respond });
   }
 
-  return {
-    context: createContext(),
+  const harness = {
+    firestore,
     createContext,
     fakeFetch,
-    requests,
     stubRequests,
     stubEpaRows(rows) {
       const fakeEpa = createFakeEpa({ ...loadEpaRows(), ...rows });
@@ -66,4 +67,12 @@ export function createSourceHarness(firestore) {
     },
     getElapsedMs: () => nowMs - NOW.getTime(),
   };
+
+  beforeEach(() => {
+    nowMs = NOW.getTime();
+    stubs = [];
+    harness.requests = [];
+    harness.context = createContext();
+  });
+  return harness;
 }

@@ -1,4 +1,4 @@
-import { parseCensusReply } from '@waft/functions/src/geocoding/census/parseCensusReply';
+import { parseCensusResponse } from '@waft/functions/src/geocoding/census/parseCensusResponse';
 import { buildUrl } from '@waft/functions/src/sources/buildUrl';
 import { createFakeFetch } from '../createFakeFetch';
 
@@ -24,7 +24,7 @@ test.each([
 ])('answers %j with %j', async (address, expectedLabels) => {
   const response = await requestAddress({ address });
 
-  const places = parseCensusReply(await response.json());
+  const places = parseCensusResponse(await response.json());
   expect(places.map(({ label }) => label)).toEqual(expectedLabels);
 });
 

@@ -11,7 +11,7 @@ import { buildUrl } from '../../sources/buildUrl';
 import type { CachePolicy } from '../../sources/client/createSourceCache';
 import type { Source } from '../../sources/client/Source';
 import type { SourceClient } from '../../sources/createSourceClient';
-import { parseCensusReply } from './parseCensusReply';
+import { parseCensusResponse } from './parseCensusResponse';
 
 const ENDPOINT_URL = 'https://geocoding.geo.census.gov/geocoder/locations/onelineaddress';
 /** Census answers a longer address with HTTP 400. */
@@ -43,7 +43,7 @@ export async function searchAddresses(sourceClient: SourceClient, query: string)
       source: CENSUS_SOURCE,
       url: buildUrl(ENDPOINT_URL, { address, benchmark: 'Public_AR_Current', format: 'json' }),
       signal: sourceClient.createTimeoutSignal(REQUEST_TIMEOUT_MS),
-      parse: parseCensusReply,
+      parse: parseCensusResponse,
     }),
   );
   return value;

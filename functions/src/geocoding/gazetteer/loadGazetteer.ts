@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { createLazyGetter } from '../createLazyGetter';
+import { createLazyGetter } from '../../createLazyGetter';
+import { createSpatialIndex, type SpatialIndex } from '../../createSpatialIndex';
 import { createTypoIndex, type TypoIndex } from './createTypoIndex';
-import { createSpatialIndex, type SpatialIndex } from './createSpatialIndex';
 import { gazetteerFileSchema, type Town, type ZipCode } from './gazetteerFile';
 import { groupBy } from './groupBy';
+import { listZipPoints, type ZipPoint } from './listZipPoints';
 
 export interface Gazetteer {
   /** Sorted by `key`. */
@@ -17,7 +18,7 @@ export interface Gazetteer {
   /** Each list has the most prominent town first. */
   getTownsByState: () => Map<string, Town[]>;
   getTypoIndex: () => TypoIndex;
-  getSpatialIndex: () => SpatialIndex;
+  getSpatialIndex: () => SpatialIndex<ZipPoint>;
 }
 
 function groupByState(towns: Town[]): Map<string, Town[]> {
@@ -37,7 +38,7 @@ export function loadGazetteer(filePath: string): Gazetteer {
     foreignPlaceKeys: new Set([...countryKeys, ...foreignCityKeys]),
     getTownsByState: createLazyGetter(() => groupByState(towns)),
     getTypoIndex: createLazyGetter(() => createTypoIndex(towns)),
-    getSpatialIndex: createLazyGetter(() => createSpatialIndex(towns, zipCodes)),
+    getSpatialIndex: createLazyGetter(() => createSpatialIndex(listZipPoints(towns, zipCodes))),
   };
 }
 

@@ -1,6 +1,6 @@
 import { MAX_QUERY_LENGTH, placeSchema } from '@waft/core';
 import fc from 'fast-check';
-import { getGazetteer } from '../test/getGazetteer';
+import { getGazetteer } from '../../../test/getGazetteer';
 import { parsePlaceQuery } from './parsePlaceQuery';
 import { searchGazetteer } from './searchGazetteer';
 import { STATE_NAMES_BY_CODE } from './stateNames';

@@ -1,4 +1,4 @@
-import { getGazetteer } from '../test/getGazetteer';
+import { getGazetteer } from '../../../test/getGazetteer';
 import { MAX_SUGGESTION_COUNT, searchGazetteer } from './searchGazetteer';
 
 const searchPlaces = (query) => searchGazetteer(getGazetteer(), query);

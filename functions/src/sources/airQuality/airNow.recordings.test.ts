@@ -38,7 +38,7 @@ test.each([
   expect(buildAirQuality(NEAH_BAY, readings, [])).toMatchObject(expected);
 });
 
-test('credits both agencies of the Napa reply', async () => {
+test('credits both agencies of the Napa response', async () => {
   const readings = await fetchAqiReadings(serveRecording('current_napa_latlong'), NEAH_BAY);
 
   expect(buildAirQuality(NEAH_BAY, readings, []).reportingAgencies).toEqual([
@@ -47,7 +47,7 @@ test('credits both agencies of the Napa reply', async () => {
   ]);
 });
 
-test('reads every row of a reply whose reportingAreaName is null', async () => {
+test('reads every row of a response whose reportingAreaName is null', async () => {
   const readings = await fetchAqiReadings(serveRecording('current_null_area'), NEAH_BAY);
 
   expect(readings.map(({ pollutantCode }) => pollutantCode).sort()).toEqual([

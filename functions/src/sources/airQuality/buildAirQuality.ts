@@ -25,12 +25,18 @@ function selectConcentrations(
   readings: AqiReading[],
   concentrations: Concentration[],
 ): Concentration[] {
-  const nearby = selectWithinRadius(concentrations, point, MAX_MONITOR_DISTANCE_MILES);
+  const nearbyConcentrations = selectWithinRadius(
+    concentrations,
+    point,
+    MAX_MONITOR_DISTANCE_MILES,
+  );
   return pollutantCodeSchema.options.flatMap((code) => {
     const monitorId = readings.find(({ pollutantCode }) => pollutantCode === code)?.monitorId;
-    const candidates = nearby.filter(({ pollutantCode }) => pollutantCode === code);
-    const chosen = candidates.find(({ monitorIds }) => monitorIds.some((id) => id === monitorId));
-    return chosen ?? candidates[0] ?? [];
+    const candidates = nearbyConcentrations.filter(({ pollutantCode }) => pollutantCode === code);
+    const aqiMonitorValue = candidates.find(({ monitorIds }) =>
+      monitorIds.some((id) => id === monitorId),
+    );
+    return aqiMonitorValue ?? candidates[0] ?? [];
   });
 }
 
@@ -91,11 +97,12 @@ export function buildAirQuality(
   cellReadings: AqiReading[],
   tileConcentrations: Concentration[],
 ): AirQuality | null {
-  const selected = selectConcentrations(point, cellReadings, tileConcentrations);
+  const selectedConcentrations = selectConcentrations(point, cellReadings, tileConcentrations);
   const readings = cellReadings.filter(
-    ({ observedAt, fetchedAt }) => !isLagging(observedAt ?? fetchedAt, getMonitorAqi(selected)),
+    ({ observedAt, fetchedAt }) =>
+      !isLagging(observedAt ?? fetchedAt, getMonitorAqi(selectedConcentrations)),
   );
-  const concentrations = selected.filter(
+  const concentrations = selectedConcentrations.filter(
     ({ observedAt }) => !isLagging(observedAt, findHighestAqi(readings)),
   );
 

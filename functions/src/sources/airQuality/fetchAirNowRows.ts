@@ -1,9 +1,9 @@
-import { HOUR_MS } from '@waft/core';
 import { z } from 'zod';
 import { buildUrl } from '../buildUrl';
 import type { FetchJson } from '../client/createFetchJson';
 import type { Source } from '../client/Source';
 import { SourceError } from '../client/SourceError';
+import { getNextHourStart } from '../clockHour';
 
 const AIRNOW_URL = 'https://www.airnowapi.org';
 const RATE_LIMIT_STATUS = 429;
@@ -12,7 +12,7 @@ const RATE_LIMIT_STATUS = 429;
 const AIRNOW: Source = {
   name: 'airnow',
   rateLimitStatuses: [RATE_LIMIT_STATUS],
-  getBackoffEnd: (now) => new Date((Math.floor(now.getTime() / HOUR_MS) + 1) * HOUR_MS),
+  getBackoffEnd: getNextHourStart,
   hourlyRequestLimit: 450,
 };
 
@@ -23,16 +23,16 @@ export interface AirNowRequestOptions {
   signal: AbortSignal;
 }
 
-const replySchema = z.union([
+const responseSchema = z.union([
   z.array(z.unknown()),
   z.object({ WebServiceError: z.array(z.object({ Message: z.string() })) }),
 ]);
 
-function parseReply(body: unknown): unknown[] {
-  const reply = replySchema.parse(body);
-  if (Array.isArray(reply)) return reply;
+function parseResponse(body: unknown): unknown[] {
+  const response = responseSchema.parse(body);
+  if (Array.isArray(response)) return response;
 
-  const message = reply.WebServiceError.map(({ Message }) => Message).join(' ');
+  const message = response.WebServiceError.map(({ Message }) => Message).join(' ');
   if (/no observations/i.test(message)) return [];
   const status = /request limit exceeded/i.test(message) ? RATE_LIMIT_STATUS : undefined;
   throw new SourceError('The body is a WebServiceError.', status);
@@ -49,5 +49,5 @@ export function fetchAirNowRows(
     format: 'application/json',
     API_KEY: apiKey,
   });
-  return fetchJson({ source: AIRNOW, url, signal, parse: parseReply });
+  return fetchJson({ source: AIRNOW, url, signal, parse: parseResponse });
 }

@@ -1,8 +1,8 @@
-import { HOUR_MS } from '@waft/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
+import { getHourIndex, getNextHourStart } from '../clockHour';
 import type { FetchJson } from './createFetchJson';
 import { firestoreDateSchema } from './firestoreDateSchema';
 import type { Source } from './Source';
@@ -34,9 +34,9 @@ export function applyRateLimits(
 
   async function consumeQuota({ name, hourlyRequestLimit }: Source): Promise<void> {
     if (hourlyRequestLimit === undefined) return;
-    const hourIndex = Math.floor(getNow().getTime() / HOUR_MS);
-    const hourEnd = new Date((hourIndex + 1) * HOUR_MS);
-    const reference = collection.doc(`quota:${name}:${hourIndex}`);
+    const now = getNow();
+    const hourEnd = getNextHourStart(now);
+    const reference = collection.doc(`quota:${name}:${getHourIndex(now.getTime())}`);
     // A read after the increment can overcount but never undercount, so no transaction is needed.
     await reference.set(
       { requestCount: FieldValue.increment(1), staleAt: hourEnd, deleteAt: hourEnd },

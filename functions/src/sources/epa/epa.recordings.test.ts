@@ -48,7 +48,7 @@ function countBy(items, field) {
   return counts;
 }
 
-describe('ArcGIS replies', () => {
+describe('ArcGIS responses', () => {
   const queryRecording = (fileName) =>
     queryArcGisLayer(
       createStubFetchJson(readEpaJson(`arcgis/${fileName}`)),
@@ -56,13 +56,13 @@ describe('ArcGIS replies', () => {
       NO_TIMEOUT,
     );
 
-  test('reads the rows of a reply', async () => {
+  test('reads the rows of a response', async () => {
     const rows = await queryRecording('frs-sems-houston-5mi.json');
 
     expect(countBy(rows, 'STATE_CODE')).toEqual({ TX: 15 });
   });
 
-  test('reads a reply without a match as no rows', async () => {
+  test('reads a response without a match as no rows', async () => {
     expect(await queryRecording('empty.json')).toEqual([]);
   });
 

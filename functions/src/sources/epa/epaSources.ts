@@ -1,3 +1,4 @@
+import { DAY_MS } from '@waft/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Source } from '../client/Source';
 
@@ -14,3 +15,6 @@ export const ECHO_MAP_SERVER: Source = { name: 'echo-map-server', ...ARCGIS_RATE
 
 /** EPA's ArcGIS Online account. Its layers share one quota. */
 export const ARCGIS_ONLINE: Source = { name: 'arcgis-online', ...ARCGIS_RATE_LIMITS };
+
+/** EPA refreshes its records about once a week. */
+export const EPA_CACHE_LIFETIME = { getFreshMs: () => 7 * DAY_MS, retentionMs: 90 * DAY_MS };

@@ -23,7 +23,7 @@ export interface ArcGisQuery {
   circle?: Circle;
 }
 
-const replySchema = z.union([
+const responseSchema = z.union([
   z.object({ error: z.object({ code: z.number() }) }),
   z.object({ features: z.array(z.unknown()), exceededTransferLimit: z.boolean().optional() }),
 ]);
@@ -31,11 +31,11 @@ const replySchema = z.union([
 const featureSchema = z.object({ attributes: z.record(z.string(), z.unknown()) });
 
 function parsePage(body: unknown) {
-  const reply = replySchema.parse(body);
-  if ('error' in reply) {
-    throw new SourceError(`The ArcGIS error code is ${reply.error.code}.`, reply.error.code);
+  const response = responseSchema.parse(body);
+  if ('error' in response) {
+    throw new SourceError(`The ArcGIS error code is ${response.error.code}.`, response.error.code);
   }
-  return reply;
+  return response;
 }
 
 /** A feature without attributes becomes an empty row, which every row schema rejects. */

@@ -1,6 +1,5 @@
 import { getDistanceMiles, METERS_PER_MILE, type Facility } from '@waft/core';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import { createSpatialIndex } from '../../createSpatialIndex';
 
 const MAX_DUPLICATE_DISTANCE_KM = 0.5;
 const MAX_SIMILAR_NAME_DISTANCE_METERS = 200;
@@ -63,23 +62,17 @@ function isSamePlant(facility: Facility, neighbor: Facility): boolean {
  * street address or a distinctive word of the name. The lowest id remains, with all the programs.
  */
 export function mergeDuplicateFacilities(facilities: readonly Facility[]): Facility[] {
-  const sorted = facilities.toSorted((first, second) => first.id.localeCompare(second.id));
-  const spatialIndex = new KDBush(sorted.length);
-  for (const { lon, lat } of sorted) spatialIndex.add(lon, lat);
-  spatialIndex.finish();
+  const sortedFacilities = facilities.toSorted((first, second) =>
+    first.id.localeCompare(second.id),
+  );
+  const spatialIndex = createSpatialIndex(sortedFacilities);
 
   const mergedIds = new Set<string>();
   const plants: Facility[] = [];
-  for (const facility of sorted) {
+  for (const facility of sortedFacilities) {
     if (mergedIds.has(facility.id)) continue;
-    const records = around(
-      spatialIndex,
-      facility.lon,
-      facility.lat,
-      Infinity,
-      MAX_DUPLICATE_DISTANCE_KM,
-    )
-      .flatMap((index) => sorted[index] ?? [])
+    const records = spatialIndex
+      .findNearest(facility, { maxDistanceKm: MAX_DUPLICATE_DISTANCE_KM })
       .filter((neighbor) => !mergedIds.has(neighbor.id) && isSamePlant(facility, neighbor));
     for (const { id } of records) mergedIds.add(id);
     const programs = new Set([facility, ...records].flatMap((record) => record.programs));

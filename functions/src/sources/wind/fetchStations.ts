@@ -14,7 +14,7 @@ export const stationSchema = coordinatesSchema.extend({ id: z.string(), name: z.
 export type Station = z.infer<typeof stationSchema>;
 
 /** Yields the URL of the station list, or null for a point that has no forecast grid. */
-const pointReplySchema = z.union([
+const pointResponseSchema = z.union([
   z
     .object({
       properties: z.object({ observationStations: z.url().startsWith(`${NWS_URL}/`).nullable() }),
@@ -50,7 +50,7 @@ export async function fetchStations(
     source: NWS,
     url: new URL(`${NWS_URL}/points/${roundDegrees(point.lat)},${roundDegrees(point.lon)}`),
     signal,
-    parse: (body) => pointReplySchema.parse(body),
+    parse: (body) => pointResponseSchema.parse(body),
     acceptedErrorStatuses: [NOT_FOUND_STATUS],
   });
   // An error is not cached, so one offshore point does not hide the wind from the nearby shore.

@@ -63,7 +63,7 @@ export async function findStationReading(
   const stations = await listNearbyStations(sourceClient, point);
   if (stations.length === 0) throw new NoDataError('no_station_nearby');
 
-  let newest: StationReading | null = null;
+  let newestCandidate: StationReading | null = null;
   for (const [index, signal] of signals.entries()) {
     const station = stations[index];
     if (!station) break;
@@ -77,8 +77,9 @@ export async function findStationReading(
     const candidate = { station, reading: result.value, fetchedAt: result.fetchedAt };
     const ageMs = getNow().getTime() - Date.parse(candidate.reading.observedAt);
     if (ageMs <= MAX_CURRENT_READING_AGE_MS) return candidate;
-    if (!newest || compareByObservedAt(candidate.reading, newest.reading) > 0) newest = candidate;
+    if (!newestCandidate || compareByObservedAt(candidate.reading, newestCandidate.reading) > 0)
+      newestCandidate = candidate;
   }
-  if (!newest) throw new SourceError('None of the nearest stations has a wind reading.');
-  return newest;
+  if (!newestCandidate) throw new SourceError('None of the nearest stations has a wind reading.');
+  return newestCandidate;
 }

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@waft/core';
 import { z } from 'zod';
 import type { Cached, CachePolicy } from '../client/createSourceCache';
 import { catchSourceError, SourceError } from '../client/SourceError';
+import { getHourIndex } from '../clockHour';
 import type { SourceContext } from '../SourceContext';
 import { fetchWindReadings, type TimeRange } from './fetchWindReadings';
 import { windReadingSchema, type WindReading } from './parseWindReadings';
@@ -28,10 +29,6 @@ const DAY_CACHE: CachePolicy<WindReading[]> = {
   getFreshMs: (readings) => (hasLastHour(readings) ? DAY_RETENTION_MS : UNFINISHED_DAY_FRESH_MS),
   retentionMs: DAY_RETENTION_MS,
 };
-
-function getHourIndex(timeMs: number): number {
-  return Math.floor(timeMs / HOUR_MS);
-}
 
 /** Keeps the last reading of each clock hour in `range`. `readings` must be oldest first. */
 function reduceToHourly(readings: WindReading[], range: TimeRange): WindReading[] {
@@ -97,7 +94,8 @@ export async function loadHourlyReadings(
     .flatMap((day) => day.value)
     .filter(({ observedAt }) => getHourIndex(Date.parse(observedAt)) >= firstHourIndex);
   const [newestDay] = days;
-  if (!newestDay || readings.length === 0)
+  if (!newestDay || readings.length === 0) {
     throw new SourceError('The station has no wind history.');
+  }
   return { value: readings, fetchedAt: newestDay.fetchedAt };
 }

@@ -22,12 +22,12 @@ function readNwsJson(name) {
 }
 
 async function fetchNearestStations(pointsName, stationsName, point) {
-  const pointReply = readNwsJson(pointsName);
+  const pointResponse = readNwsJson(pointsName);
   const fetchJson = wrapFetch(async (url) =>
     Response.json(
-      url.href === pointReply.properties.observationStations
+      url.href === pointResponse.properties.observationStations
         ? readNwsJson(stationsName)
-        : pointReply,
+        : pointResponse,
     ),
   );
   return selectWithinRadius(await fetchStations(fetchJson, point, NO_TIMEOUT), point, Infinity);
@@ -67,7 +67,7 @@ test('reads 96 Anchorage stations', async () => {
 });
 
 test("orders Guam's own stations before those of other islands", async () => {
-  // No points reply was recorded for Guam.
+  // No points response was recorded for Guam.
   const stations = await fetchNearestStations('miami_points', 'guam_stations', {
     lat: 13.4757,
     lon: 144.7489,

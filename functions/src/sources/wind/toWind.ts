@@ -7,19 +7,19 @@ const MIN_MOVING_SPEED_MPH = 0.5;
 
 export function toWind(reading: WindReading, station: Station, point: Coordinates): Wind {
   const { observedAt, speedMph, directionDeg } = reading;
-  const common = {
+  const commonFields = {
     observedAt,
     stationName: station.name,
     stationDistanceMiles: getDistanceMiles(point, station),
   };
   if (speedMph < MIN_MOVING_SPEED_MPH) {
-    return { ...common, state: 'calm', speedMph: 0, directionDeg: null };
+    return { ...commonFields, state: 'calm', speedMph: 0, directionDeg: null };
   }
   if (directionDeg === null || directionDeg === 0) {
-    return { ...common, state: 'variable', speedMph, directionDeg: null };
+    return { ...commonFields, state: 'variable', speedMph, directionDeg: null };
   }
   return {
-    ...common,
+    ...commonFields,
     state: 'directional',
     speedMph,
     directionDeg: Math.round(directionDeg) % 360,

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 import type { Row } from '../parseWhere';
+import { joinCodes } from './joinCodes';
 import { readJsonRecording } from './readRecording';
 
 /** The recorded search holds every ECHO facility in this area. */
@@ -25,10 +26,6 @@ const facilityReportSchema = z.object({
     SIC: z.object({ Sources: z.array(z.object({ SICCodes: z.array(recordSchema) })) }),
   }),
 });
-
-export function joinCodes(codes: (string | number | null | undefined)[]): string {
-  return [...new Set(codes)].filter(Boolean).join(' ');
-}
 
 /** The recording has no program flags. */
 export function readHoustonSearchRows(recordingsDirectory: string): Row[] {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Row } from '../parseWhere';
-import { joinCodes } from './readEchoRestRows';
+import { joinCodes } from './joinCodes';
 import { readCsvRecording } from './readRecording';
 
 // The inventories identify a facility by a program id, which stands in for an unknown registry id.

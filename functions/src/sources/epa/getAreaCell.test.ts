@@ -1,7 +1,7 @@
 import { getDestination, getDistanceMiles, RADIUS_MILES_OPTIONS } from '@waft/core';
 import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '../../../test/sources/sourceFactories';
-import { getAreaCell } from './areaCache';
+import { getAreaCell } from './getAreaCell';
 
 /** Includes the edges of cells, where a radius that is too small shows first. */
 function generateDegrees(min, max) {

@@ -12,7 +12,7 @@ import { formatZipLabel } from '../placeLabels';
 
 const DUPLICATE_DISTANCE_MILES = 200 / METERS_PER_MILE;
 
-const replySchema = z.object({ result: z.object({ addressMatches: z.array(z.unknown()) }) });
+const responseSchema = z.object({ result: z.object({ addressMatches: z.array(z.unknown()) }) });
 const matchSchema = z.object({
   matchedAddress: z.string().min(1),
   coordinates: z.object({ x: longitudeSchema, y: latitudeSchema }),
@@ -33,9 +33,9 @@ function isDuplicate(first: Place, second: Place): boolean {
   return first.id === second.id || getDistanceMiles(first, second) <= DUPLICATE_DISTANCE_MILES;
 }
 
-/** Returns the distinct matches of a Census geocoder reply, in its order. */
-export function parseCensusReply(body: unknown): Place[] {
-  const { addressMatches } = replySchema.parse(body).result;
+/** Returns the distinct matches of a Census geocoder response, in its order. */
+export function parseCensusResponse(body: unknown): Place[] {
+  const { addressMatches } = responseSchema.parse(body).result;
   const places = parseRows(addressMatches, matchSchema).map(toAddressPlace);
   return places.filter(
     (place, index) => !places.slice(0, index).some((earlier) => isDuplicate(earlier, place)),

@@ -1,4 +1,4 @@
-import { DAY_MS, RADIUS_MILES_OPTIONS, type Coordinates } from '@waft/core';
+import { RADIUS_MILES_OPTIONS, type Coordinates } from '@waft/core';
 import { getGridCell } from '../gridCell';
 import type { Circle } from './queryArcGisLayer';
 
@@ -6,9 +6,6 @@ const CELL_SIZE_DEG = 0.15;
 const MAX_RADIUS_MILES = Math.max(...RADIUS_MILES_OPTIONS);
 /** Covers ArcGIS measuring on the ellipsoid, and duplicates just outside the radius. */
 const MARGIN_MILES = 0.25;
-
-/** EPA refreshes these records about once a week. */
-export const EPA_CACHE_LIFETIME = { getFreshMs: () => 7 * DAY_MS, retentionMs: 90 * DAY_MS };
 
 /** Returns the cell of `point`, and a circle that contains every area centered in that cell. */
 export function getAreaCell(point: Coordinates): { key: string; circle: Circle } {

@@ -1,11 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { parseCensusReply } from './parseCensusReply';
+import { readRecordedJson } from '../../../test/sources/recordings';
+import { parseCensusResponse } from './parseCensusResponse';
 
-function readRecording(fileName) {
-  const directory = path.join(process.env.RECORDINGS_DIRECTORY, 'weather-geocoding/data/census');
-  return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
-}
+const readRecording = (fileName) => readRecordedJson(`weather-geocoding/data/census/${fileName}`);
 
 test.each([
   [
@@ -27,13 +23,13 @@ test.each([
     -77.03535,
   ],
 ])('parses %s as %s', (fileName, label, lat, lon) => {
-  expect(parseCensusReply(readRecording(fileName))).toMatchObject([
+  expect(parseCensusResponse(readRecording(fileName))).toMatchObject([
     { kind: 'address', label, lat, lon },
   ]);
 });
 
 test('merges the two matches of multi_match_2017.json, which are 140 m apart', () => {
-  expect(parseCensusReply(readRecording('multi_match_2017.json'))).toMatchObject([
+  expect(parseCensusResponse(readRecording('multi_match_2017.json'))).toMatchObject([
     {
       label: '1600 Pennsylvania Ave NW, Washington, DC 20037',
       localityLabel: 'Washington, DC 20037',
@@ -42,5 +38,5 @@ test('merges the two matches of multi_match_2017.json, which are 140 m apart', (
 });
 
 test('parses no_match.json as no places', () => {
-  expect(parseCensusReply(readRecording('no_match.json'))).toEqual([]);
+  expect(parseCensusResponse(readRecording('no_match.json'))).toEqual([]);
 });

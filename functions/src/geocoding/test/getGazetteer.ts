@@ -1,4 +1,0 @@
-import { GENERATED_GAZETTEER_PATH } from '../../../scripts/gazetteer/generatedGazetteerPath';
-import { createGazetteerGetter } from '../gazetteer/loadGazetteer';
-
-export const getGazetteer = createGazetteerGetter(GENERATED_GAZETTEER_PATH);
