@@ -17,8 +17,8 @@ test.each([
   ['Pago Pago', -14.2781, -170.7025],
   ['Old San Juan', 18.4666, -66.118],
   ['Charlotte Amalie', 18.3419, -64.9307],
-])('includes %s', (_name, lat, lon) => {
-  expect(isInCoverage({ lat, lon })).toBe(true);
+])('includes %s', async (_name, lat, lon) => {
+  expect(await isInCoverage({ lat, lon })).toBe(true);
 });
 
 test.each([
@@ -31,6 +31,6 @@ test.each([
   ['the origin', 0, 0],
   ['the North Pole', 90, 0],
   ['the antimeridian', 0, 180],
-])('excludes %s', (_name, lat, lon) => {
-  expect(isInCoverage({ lat, lon })).toBe(false);
+])('excludes %s', async (_name, lat, lon) => {
+  expect(await isInCoverage({ lat, lon })).toBe(false);
 });

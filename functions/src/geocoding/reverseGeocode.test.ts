@@ -19,15 +19,18 @@ test.each([
   ['Elko', 40.8324, -115.7631, 'Elko, NV'],
   ['Old San Juan', 18.4666, -66.118, 'San Juan, PR'],
   ['Attu, across the antimeridian', 52.9, 172.91, 'Adak, AK'],
-])('labels %s (%d, %d) as %s', (_name, lat, lon, label) => {
-  expect(reverseGeocode({ getGazetteer }, { lat, lon })).toEqual({ isInCoverage: true, label });
+])('labels %s (%d, %d) as %s', async (_name, lat, lon, label) => {
+  expect(await reverseGeocode({ getGazetteer }, { lat, lon })).toEqual({
+    isInCoverage: true,
+    label,
+  });
 });
 
 test.each([
   ['Windsor', 42.3173, -83.0353],
   ['the Atlantic off New Jersey', 39.5, -73.65],
-])('gives no label for %s', (_name, lat, lon) => {
-  expect(reverseGeocode({ getGazetteer }, { lat, lon })).toEqual({
+])('gives no label for %s', async (_name, lat, lon) => {
+  expect(await reverseGeocode({ getGazetteer }, { lat, lon })).toEqual({
     isInCoverage: false,
     label: null,
   });

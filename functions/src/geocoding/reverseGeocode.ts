@@ -8,11 +8,11 @@ import { formatTownLabel } from './placeLabels';
  * Names a point after its nearest ZIP code. The nearest town center would often be a suburb's,
  * because a large city has one center but many ZIP codes.
  */
-export function reverseGeocode(
+export async function reverseGeocode(
   { getGazetteer }: GazetteerContext,
   request: RequestOf<'reverseGeocode'>,
-): ResponseOf<'reverseGeocode'> {
-  if (!isInCoverage(request)) return { isInCoverage: false, label: null };
+): Promise<ResponseOf<'reverseGeocode'>> {
+  if (!(await isInCoverage(request))) return { isInCoverage: false, label: null };
 
   const [zipPoint] = getGazetteer().getSpatialIndex().findNearest(request, { maxCount: 1 });
   const label = zipPoint ? formatTownLabel(getCityName(zipPoint), zipPoint.stateCode) : null;

@@ -24,9 +24,12 @@ function resolveObservedAt(observedAt: string, now: Date): string {
   return (ageMs < 0 ? now : new Date(observedAt)).toISOString();
 }
 
-function buildNewReport(context: CallerContext, request: RequestOf<'submitReport'>): SmellReport {
+async function buildNewReport(
+  context: CallerContext,
+  request: RequestOf<'submitReport'>,
+): Promise<SmellReport> {
   const coordinates = roundCoordinates(request);
-  if (!isInCoverage(coordinates)) throw createRefusal('outside_coverage');
+  if (!(await isInCoverage(coordinates))) throw createRefusal('outside_coverage');
   const now = context.getNow();
   return {
     id: request.id,
@@ -59,7 +62,7 @@ export function submitReport(
       return { report: toSmellReport(storedReport) };
     }
 
-    const report = buildNewReport(context, request);
+    const report = await buildNewReport(context, request);
     if (quota.reportTimes.length >= DAILY_REPORT_LIMIT) throw createRefusal('daily_report_limit');
 
     const document = toReportDocument(report);

@@ -16,7 +16,7 @@ export async function resolveLayer<Data>(
   point: Coordinates,
   loadLayer: () => Promise<LayerResult<Data>>,
 ): Promise<LayerResult<Data>> {
-  if (!isInCoverage(point)) throw createRefusal('outside_coverage');
+  if (!(await isInCoverage(point))) throw createRefusal('outside_coverage');
 
   const result = await pTimeout(catchSourceError(loadLayer()), {
     milliseconds: LAYER_DEADLINE_MS,

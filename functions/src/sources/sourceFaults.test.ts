@@ -245,7 +245,7 @@ describe.each(
     jest.useFakeTimers();
 
     const result = loadLayer({ ...harness.context, sourceClient }, DENVER_AREA);
-    jest.advanceTimersByTime(8 * SECOND_MS - 1);
+    await jest.advanceTimersByTimeAsync(8 * SECOND_MS - 1);
     jest.useRealTimers();
 
     expect(await result).toEqual(SOURCE_FAILED);
