@@ -9,17 +9,17 @@ export const PRIVACY_NOTICE: InfoSection[] = [
   {
     icon: 'people-outline',
     title: 'What everyone can see',
-    body: 'A report’s smell type, strength, pleasantness, emojis, time and location. Your phone rounds the location to about 300 m first. Waft’s server never receives your exact position.',
+    body: 'A report’s smell type, strength, pleasantness, emojis, time and location, plus when it was sent and how many flags it has. Your phone rounds the location to about 300 m first. Waft’s server never receives your exact position.',
   },
   {
     icon: 'phone-portrait-outline',
     title: 'What stays on this phone',
-    body: 'Private notes, your diary, hidden contributors, your list of recent searches and your settings. Waft never uploads them.',
+    body: 'Private notes, hidden contributors, your list of recent searches and your settings. Waft never uploads them.',
   },
   {
     icon: 'swap-horizontal-outline',
     title: 'What is sent, and to whom',
-    body: 'Waft’s server runs on Google Firebase. It receives your reports, flags, search text and the rounded center of each area you view. Street addresses you type go on to the US Census Bureau, and coarse locations to EPA, the National Weather Service and AirNow, all without your ID. Google Maps draws the map, so it learns which areas you view. Google sees your IP address with each request.',
+    body: 'Waft’s server runs on Google Firebase. It receives your reports, flags, search text, the rounded center of each area you view, and the rounded location of a report you start, to look up its town and wind. Street addresses you type go on to the US Census Bureau, and coarse locations to EPA, the National Weather Service and AirNow, all without your ID. Google Maps draws the map, so it learns which areas you view. Google sees your IP address with each request.',
   },
   {
     icon: 'time-outline',
@@ -29,6 +29,6 @@ export const PRIVACY_NOTICE: InfoSection[] = [
   {
     icon: 'refresh-outline',
     title: 'Deleting everything',
-    body: 'Reset token in Settings deletes your reports from the server and this phone right away, and gives you a new ID. The server keeps a marker that the old ID is retired, and any flag that helped hide a report.',
+    body: 'Reset token in Settings deletes your reports from the server and this phone right away, and gives you a new ID. The server keeps a record that the old ID existed and is retired, and your flags on reports that are already hidden, until those reports are deleted.',
   },
 ];

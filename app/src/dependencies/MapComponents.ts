@@ -27,6 +27,8 @@ export interface MapSurfaceProps {
   showsUserLocation?: boolean;
   onReady?: () => void;
   onTilesLoaded?: () => void;
+  /** Called on every frame of a movement. */
+  onCameraMove?: (camera: Camera) => void;
   /** Called when the camera stops, after a gesture or `moveCamera`. */
   onCameraIdle?: (camera: Camera) => void;
   /** Not called for a press on a marker. */

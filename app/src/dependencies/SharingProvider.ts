@@ -6,4 +6,6 @@ export interface SharingProvider {
   shareViewImage: (viewRef: RefObject<View | null>) => Promise<void>;
   /** Opens the system share sheet with `contents` as a UTF-8 CSV file. */
   shareCsvFile: (fileName: string, contents: string) => Promise<void>;
+  /** Deletes the device's copy of what was last shared. */
+  deleteSharedFiles: () => void;
 }

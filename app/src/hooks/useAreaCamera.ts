@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import type { Coordinates } from '@waft/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -14,6 +13,7 @@ import {
   shouldReloadArea,
   STREET_ZOOM,
 } from '@/utils/camera';
+import { useAreaData } from './useAreaData';
 import { useMapCamera } from './useMapCamera';
 import { useStores } from './useRuntime';
 
@@ -29,6 +29,7 @@ interface MapGeometry {
 /** Moves the home map's camera for the map store, and reloads the area after the user pans. */
 export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
   const stores = useStores();
+  const { isShowingCache } = useAreaData();
   const { width } = useWindowDimensions();
   const cameraTarget = useStore(stores.map, (state) => state.cameraTarget);
   const radiusMiles = useStore(stores.settings, (state) => state.radiusMiles);
@@ -45,16 +46,13 @@ export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
   const lastAppCameraRef = useRef<Camera | null>(null);
   const reloadAfterPan = useDebouncedCallback((idleCamera: Camera) => {
     const { center } = stores.map.getState();
-    // Offline, a pan keeps the cached area rather than replacing it with an empty one.
-    if (center && !onlineManager.isOnline()) return;
-    if (shouldReloadArea(idleCamera, [center, lastAppCameraRef.current])) {
+    if (!isShowingCache && shouldReloadArea(idleCamera, [center, lastAppCameraRef.current])) {
       lastAppCameraRef.current = null;
       stores.map.setState({ center: createUnlabeledCenter(idleCamera) });
     }
   }, RELOAD_DEBOUNCE_MS);
 
   const moveWithoutReload = useLatestCallback((target: Camera) => {
-    reloadAfterPan.cancel();
     lastAppCameraRef.current = target;
     moveCamera(target);
   });
@@ -81,14 +79,8 @@ export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
     if (cameraTarget) showTarget(cameraTarget);
   }, [cameraTarget]);
 
-  function handleCameraIdle(idleCamera: Camera) {
-    surfaceProps.onCameraIdle(idleCamera);
-    reloadAfterPan(idleCamera);
-  }
+  // Also runs on reconnect, to load the area that the user panned to while offline.
+  useEffect(() => void reloadAfterPan(camera), [camera, isShowingCache, reloadAfterPan]);
 
-  return {
-    camera,
-    moveWithoutReload,
-    surfaceProps: { ...surfaceProps, onCameraIdle: handleCameraIdle },
-  };
+  return { camera, moveWithoutReload, surfaceProps };
 }

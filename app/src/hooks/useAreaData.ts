@@ -15,6 +15,8 @@ export interface AreaData {
   publicLabel: string;
   isOutsideCoverage: boolean;
   isOffline: boolean;
+  /** Offline with data for this area. Any other center or radius would be empty. */
+  isShowingCache: boolean;
   /** When a layer of this area last loaded, or null when none has. */
   loadedAtMs: number | null;
   reports: ItemLayer<ReportItem>;

@@ -1,11 +1,9 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { MINUTE_MS, SECOND_MS, type RequestOf, type ResponseOf } from '@waft/core';
-import { useEffect, useRef } from 'react';
 import { getRefusalReason } from '@/services/api.service';
-import { saveCachedLayer, type LayerName } from '@/services/areaCache.service';
+import type { LayerName } from '@/services/areaCache.service';
 import { buildQuery, getStaleTimeMs } from '@/services/queries';
 import { useRuntime } from './useRuntime';
-import { useSaveErrorHandler } from './useSaveErrorHandler';
 
 const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
@@ -15,28 +13,16 @@ function getRefetchIntervalMs(name: LayerName, error: Error | null): number | fa
   return getRefusalReason(error) === null && RETRY_INTERVAL_MS;
 }
 
-/** Loads one layer of the current area, keeps it fresh and writes it to the offline cache. */
+/** Loads one layer of the current area and keeps it fresh. */
 export function useAreaQuery<Name extends LayerName>(
   name: Name,
   request: RequestOf<Name> | null,
 ): UseQueryResult<ResponseOf<Name>> {
   const { api } = useRuntime();
-  const handleSaveError = useSaveErrorHandler();
-  const query = useQuery({
+  return useQuery({
     ...buildQuery(api, name, request),
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) => getRefetchIntervalMs(name, state.error),
     refetchOnReconnect: 'always',
   });
-
-  const response = query.isPlaceholderData ? undefined : query.data;
-  const loadedAtMs = query.dataUpdatedAt;
-  const cachedAtMsRef = useRef(loadedAtMs);
-  useEffect(() => {
-    if (!request || !response || cachedAtMsRef.current === loadedAtMs) return;
-    cachedAtMsRef.current = loadedAtMs;
-    saveCachedLayer(name, { request, response, loadedAtMs }).catch(handleSaveError);
-  }, [name, request, response, loadedAtMs, handleSaveError]);
-
-  return query;
 }

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Coordinates } from '@waft/core';
-import { Linking } from 'react-native';
 import type { LocationRemedy } from '@/content/locationProblems';
+import { useRootNavigation } from '@/navigation/routes';
 import { locateDevice, type LocationResult } from '@/services/location.service';
 import { buildLocalityQuery } from '@/services/queries';
+import { useLinking } from './useLinking';
 import { useLocationPermission } from './useLocationPermission';
 import { useRuntime } from './useRuntime';
 
@@ -13,8 +14,10 @@ function getPreciseCoordinates(result: LocationResult | undefined): Coordinates 
 
 /** The location of a new report: the placed pin, or a fix taken on mount and on each foreground. */
 export function useReportLocation(placedCoordinates: Coordinates | null) {
+  const navigation = useRootNavigation();
   const { api, dependencies } = useRuntime();
   const { requestPermission } = useLocationPermission();
+  const { openSystemSettings } = useLinking();
   const fixQuery = useQuery({
     queryKey: ['reportLocation'],
     queryFn: () => locateDevice(dependencies.location),
@@ -33,10 +36,18 @@ export function useReportLocation(placedCoordinates: Coordinates | null) {
     return result.isSuccess ? getPreciseCoordinates(result.data) : null;
   }
 
-  async function applyRemedy(remedy: LocationRemedy) {
-    if (remedy === 'open_settings') return Linking.openSettings();
-    if (remedy === 'request_permission') await requestPermission();
-    await fixQuery.refetch();
+  function applyRemedy(remedy: LocationRemedy) {
+    // After a failed prompt too, the next fix reports the problem that remains.
+    const refetchFix = () => void fixQuery.refetch();
+    if (remedy === 'open_settings') openSystemSettings();
+    else if (remedy === 'request_permission') requestPermission().then(refetchFix, refetchFix);
+    else refetchFix();
+  }
+
+  function openPinPlacement() {
+    navigation.navigate('PlacePin', {
+      initialCenter: placedCoordinates ?? fix?.coordinates ?? null,
+    });
   }
 
   return {
@@ -47,6 +58,7 @@ export function useReportLocation(placedCoordinates: Coordinates | null) {
     isOutsideCoverage: locality?.isInCoverage === false,
     waitForCoordinates,
     applyRemedy,
+    openPinPlacement,
   };
 }
 

@@ -1,7 +1,8 @@
-import { getDistanceMiles, getReportCoordinates } from '@waft/core';
+import { getReportCoordinates } from '@waft/core';
 import { useRootNavigation } from '@/navigation/routes';
 import { createUnlabeledCenter, PEEK_INDEX } from '@/stores/map.store';
 import type { OwnReport } from '@/stores/ownReports.store';
+import { isInArea } from '@/utils/mapItem';
 import { DEFAULT_REPORT_FILTER } from '@/utils/reportFilter';
 import { useStores } from './useRuntime';
 import { useSettings } from './useSettings';
@@ -15,12 +16,11 @@ export function useShowReportOnMap() {
   return function showReportOnMap(report: OwnReport) {
     const coordinates = getReportCoordinates(report);
     const { center } = map.getState();
-    const isInArea =
-      center !== null && getDistanceMiles(center, coordinates) <= settings.radiusMiles;
+    const area = center && { ...center, radiusMiles: settings.radiusMiles };
 
     if (!settings.showReports) changeSettings(() => ({ showReports: true }));
     map.setState({
-      center: isInArea ? center : createUnlabeledCenter(coordinates),
+      center: isInArea(coordinates, area) ? center : createUnlabeledCenter(coordinates),
       cameraTarget: { ...coordinates, framing: 'street' },
       selectedItems: [],
       nearbySheetIndex: PEEK_INDEX,

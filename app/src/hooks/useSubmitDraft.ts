@@ -30,6 +30,7 @@ export function useSubmitDraft(draft: ReportDraft, location: ReportLocation) {
     if (isNoteTooLong(values.note))
       throw new DraftError(`Shorten your note to ${MAX_NOTE_LENGTH} characters.`);
     const coordinates = await location.waitForCoordinates();
+    if (!navigation.isFocused()) throw new DraftError('You discarded it.');
     if (!coordinates) throw new DraftError('Place a pin on the map to say where you smell it.');
 
     const nowMs = Date.now();
@@ -72,8 +73,8 @@ export function useSubmitDraft(draft: ReportDraft, location: ReportLocation) {
 
   return {
     submit: () => mutation.mutate(draft),
-    isSubmitting: mutation.isPending,
     submittedReport: mutation.data ?? null,
+    isSubmitting: mutation.isPending,
     // Any edit produces a new draft object, which clears the message.
     errorMessage:
       mutation.error && mutation.variables === draft ? getErrorMessage(mutation.error) : null,

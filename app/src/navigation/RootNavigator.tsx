@@ -1,9 +1,9 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { SheetHost } from '@/components/layout/SheetHost';
 import { useDiarySync } from '@/hooks/useDiarySync';
 import { useStores } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
@@ -44,7 +44,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
 
   return (
     <NavigationContainer theme={theme} onReady={onReady}>
-      <PortalProvider>
+      <SheetHost>
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -83,7 +83,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
           )}
         </Stack.Navigator>
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

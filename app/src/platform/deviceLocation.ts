@@ -26,7 +26,13 @@ export const deviceLocation: LocationProvider = {
 
   // Below High, Android locates by Wi-Fi and cell towers, which fails without a connection.
   getCurrentPosition: async () =>
-    toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    toPosition(
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // Declining Android's Location Accuracy dialog rejects without trying GPS.
+        mayShowUserSettingsDialog: false,
+      }),
+    ),
 
   async getLastKnownPosition(maxAgeMs) {
     const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });

@@ -6,13 +6,18 @@ import type { SharingProvider } from '@/dependencies/SharingProvider';
 const EXPORT_DIRECTORY_NAME = 'exports';
 const IMAGE_FILE_NAME = 'waft.png';
 
+function deleteSharedFiles() {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /**
  * Deletes the previous export. An export cannot be deleted when `shareAsync` resolves, because on
  * Android the receiving app may read it later.
  */
 function createExportFile(fileName: string): File {
+  deleteSharedFiles();
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
   directory.create();
   const file = new File(directory, fileName);
   file.create();
@@ -20,6 +25,8 @@ function createExportFile(fileName: string): File {
 }
 
 export const deviceSharing: SharingProvider = {
+  deleteSharedFiles,
+
   async shareViewImage(viewRef) {
     const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
     const file = createExportFile(IMAGE_FILE_NAME);

@@ -28,8 +28,9 @@ import { isDraftPleasant, needsEmergencyAdvice } from '@/utils/reportDraft';
 
 export function NewReportScreen() {
   const navigation = useRootNavigation();
-  const { reportDraft } = useStores();
+  const { reportDraft, ownReports } = useStores();
   const draft = useStore(reportDraft);
+  const isDraftStored = useStore(ownReports, (reports) => reports.has(draft.id));
   const changeDraft = reportDraft.setState;
   const location = useReportLocation(draft.placedCoordinates);
   const { submit, isSubmitting, submittedReport, errorMessage } = useSubmitDraft(draft, location);
@@ -97,6 +98,7 @@ export function NewReportScreen() {
               />
               <NoteField
                 note={draft.note}
+                isEditable={!isSubmitting}
                 onChange={(note) => changeDraft({ note })}
                 onFocusChange={(isFocused) => {
                   isNoteFocusedRef.current = isFocused;
@@ -110,7 +112,7 @@ export function NewReportScreen() {
           <Button label="Submit report" isBusy={isSubmitting} onPress={submit} />
         </BottomBar>
       </KeyboardAvoidingView>
-      <DiscardGuard isActive={draft.note.trim() !== '' && !isSubmitting && !submittedReport} />
+      <DiscardGuard isActive={!isDraftStored && (isSubmitting || draft.note.trim() !== '')} />
     </Screen>
   );
 }

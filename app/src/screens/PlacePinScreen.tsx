@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Coordinates } from '@waft/core';
 import { impactAsync } from 'expo-haptics';
 import { useEffect } from 'react';
@@ -13,19 +14,21 @@ import { HighlightedPinIcon } from '@/components/pins/HighlightedPinIcon';
 import { Button } from '@/components/ui/Button';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { useStores } from '@/hooks/useRuntime';
-import { useRootNavigation } from '@/navigation/routes';
+import type { RootParamList } from '@/navigation/routes';
 import { getContinentalCamera, MIN_LOADING_ZOOM, STREET_ZOOM } from '@/utils/camera';
 import { isDraftPleasant } from '@/utils/reportDraft';
 
-export function PlacePinScreen() {
-  const navigation = useRootNavigation();
+export function PlacePinScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootParamList, 'PlacePin'>) {
   const { map, reportDraft } = useStores();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isPleasant = useStore(reportDraft, isDraftPleasant);
 
   const { camera, moveCamera, surfaceProps } = useMapCamera(() => {
-    const start = reportDraft.getState().placedCoordinates ?? map.getState().center;
+    const start = route.params.initialCenter ?? map.getState().center;
     return start
       ? { lat: start.lat, lon: start.lon, zoom: STREET_ZOOM }
       : getContinentalCamera(width);
@@ -56,6 +59,9 @@ export function PlacePinScreen() {
           {...surfaceProps}
           testID="placement-map"
           isInteractive
+
+          // "Use map center" can be pressed while the map is still decelerating.
+          onCameraMove={surfaceProps.onCameraIdle}
           onLongPress={placePin}
         />
         {!isZoomedOut && (

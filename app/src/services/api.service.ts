@@ -1,6 +1,6 @@
 import {
   CALLABLE_CONTRACT,
-  refusalReasonSchema,
+  refusalDetailsSchema,
   SECOND_MS,
   type CallableName,
   type RefusalReason,
@@ -14,10 +14,7 @@ import type { Stores } from '@/stores/loadStores';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-const refusalErrorSchema = z.object({
-  // A reason that a later server adds is still a refusal, and must not be retried forever.
-  details: z.object({ reason: z.string().pipe(refusalReasonSchema.catch('invalid_request')) }),
-});
+const refusalErrorSchema = z.object({ details: refusalDetailsSchema });
 
 /** Returns null for a failure that a retry can fix: a timeout, network error or server fault. */
 export function getRefusalReason(error: unknown): RefusalReason | null {

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { CALLABLE_CONTRACT, type RequestOf, type ResponseOf } from '@waft/core';
+import { CALLABLE_CONTRACT, type RadiusMiles } from '@waft/core';
 import { z } from 'zod';
 import { areaCenterSchema, type AreaCenter } from '@/stores/map.store';
 import { getQueryKey } from './queries';
@@ -18,43 +18,53 @@ const LAYER_NAMES = [
 
 export type LayerName = (typeof LAYER_NAMES)[number];
 
-/** The request is stored too, so that one area's data is never restored as another's. */
-interface CachedLayer<Name extends LayerName> {
-  request: RequestOf<Name>;
-  response: ResponseOf<Name>;
-  loadedAtMs: number;
+/** Copies the layers of the last loaded area between `queryClient` and device storage. */
+export function createAreaCacheService(queryClient: QueryClient) {
+  const savedVersions = new Map<LayerName, string>();
+
+  async function restoreLayer(name: LayerName) {
+    const layer = await readCache(
+      KEY_PREFIX + name,
+      z.object({ ...CALLABLE_CONTRACT[name], loadedAtMs: z.number() }),
+    );
+    if (!layer) return;
+    const { request, response, loadedAtMs } = layer;
+    queryClient.setQueryData(getQueryKey(name, request), response, { updatedAt: loadedAtMs });
+    savedVersions.set(name, JSON.stringify([request, loadedAtMs]));
+  }
+
+  /** The request is stored too, so that one area's data is never restored as another's. */
+  async function saveLayer(name: LayerName, center: AreaCenter, radiusMiles: RadiusMiles) {
+    // The schema drops the keys that this layer's request does not have.
+    const request = CALLABLE_CONTRACT[name].request.parse({ ...center, radiusMiles });
+    const state = queryClient.getQueryState(getQueryKey(name, request));
+    const version = JSON.stringify([request, state?.dataUpdatedAt]);
+    if (!state?.data || savedVersions.get(name) === version) return;
+    savedVersions.set(name, version);
+    await writeValue(KEY_PREFIX + name, {
+      request,
+      response: state.data,
+      loadedAtMs: state.dataUpdatedAt,
+    });
+  }
+
+  /** Restores the layers as stale, and returns the center of their area. */
+  async function restoreArea(): Promise<AreaCenter | null> {
+    await Promise.all(LAYER_NAMES.map(restoreLayer));
+    await queryClient.invalidateQueries();
+    return readCache(CENTER_KEY, areaCenterSchema);
+  }
+
+  async function saveArea(center: AreaCenter, radiusMiles: RadiusMiles): Promise<void> {
+    await Promise.all([
+      writeValue(CENTER_KEY, center),
+      ...LAYER_NAMES.map((name) => saveLayer(name, center, radiusMiles)),
+    ]);
+  }
+
+  return { restoreArea, saveArea };
 }
 
-async function restoreLayer<Name extends LayerName>(queryClient: QueryClient, name: Name) {
-  const { request, response } = CALLABLE_CONTRACT[name];
-  const layer = await readCache(
-    KEY_PREFIX + name,
-    z.object({ request, response, loadedAtMs: z.number() }),
-  );
-  if (!layer) return;
-  queryClient.setQueryData<unknown>(getQueryKey(name, layer.request), layer.response, {
-    updatedAt: layer.loadedAtMs,
-  });
-}
-
-/** Puts the last loaded area's layers into `queryClient` as stale, and returns its center. */
-export async function restoreCachedArea(queryClient: QueryClient): Promise<AreaCenter | null> {
-  await Promise.all(LAYER_NAMES.map((name) => restoreLayer(queryClient, name)));
-  await queryClient.invalidateQueries();
-  return readCache(CENTER_KEY, areaCenterSchema);
-}
-
-export function saveCachedLayer<Name extends LayerName>(
-  name: Name,
-  layer: CachedLayer<Name>,
-): Promise<void> {
-  return writeValue(KEY_PREFIX + name, layer);
-}
-
-export function saveCachedCenter(center: AreaCenter): Promise<void> {
-  return writeValue(CENTER_KEY, center);
-}
-
-export function deleteCachedLayer(name: LayerName): Promise<void> {
-  return deleteValue(KEY_PREFIX + name);
+export function deleteCachedReports(): Promise<void> {
+  return deleteValue(`${KEY_PREFIX}listReports`);
 }

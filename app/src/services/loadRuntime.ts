@@ -3,7 +3,7 @@ import { HOUR_MS } from '@waft/core';
 import type { AppDependencies } from '@/dependencies/AppDependencies';
 import { loadStores } from '@/stores/loadStores';
 import { createApiService } from './api.service';
-import { restoreCachedArea } from './areaCache.service';
+import { createAreaCacheService } from './areaCache.service';
 import { createDiarySyncService } from './diarySync.service';
 import { createOutboxService } from './outbox.service';
 import { createReportService } from './report.service';
@@ -19,7 +19,8 @@ export async function loadRuntime(dependencies: AppDependencies) {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const stores = await loadStores(createUuid, await restoreCachedArea(queryClient));
+  const areaCacheService = createAreaCacheService(queryClient);
+  const stores = await loadStores(createUuid, await areaCacheService.restoreArea());
   const api = createApiService(backend, stores.identity);
   const outboxService = createOutboxService(stores, api);
 
@@ -28,6 +29,7 @@ export async function loadRuntime(dependencies: AppDependencies) {
     queryClient,
     stores,
     api,
+    areaCacheService,
     outboxService,
     reportService: createReportService(stores, outboxService),
     diarySyncService: createDiarySyncService(stores.ownReports, api, queryClient),
@@ -36,7 +38,7 @@ export async function loadRuntime(dependencies: AppDependencies) {
       api,
       outboxService,
       queryClient,
-      createUuid,
+      dependencies,
     }),
   };
 }

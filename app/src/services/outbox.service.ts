@@ -11,6 +11,7 @@ import {
 } from '@/stores/outbox.store';
 import { getRefusalReason, type ApiService } from './api.service';
 import { saveCallResult } from './saveCallResult';
+import { StorageWriteError } from './storage.service';
 
 const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
@@ -89,7 +90,9 @@ export function createOutboxService(stores: Stores, api: ApiService) {
           await sendAction(action);
           retryDelayMs = INITIAL_RETRY_DELAY_MS;
         }
-      } catch {
+      } catch (error) {
+        // Any other error shows as "Pending".
+        if (error instanceof StorageWriteError) stores.toast.showSaveError();
         scheduleRetry();
       }
     });

@@ -18,9 +18,17 @@ export function createReportService(stores: Stores, outboxService: OutboxService
 
   /** Also waits for the server's answer, for at most `REQUEST_TIMEOUT_MS`. */
   async function submitReport(report: OwnReport): Promise<void> {
-    // After a crash or failure between these writes, the report is "Not sent" and offers Retry.
+    // After a crash between these writes, the report is "Not sent" and offers Retry.
     await ownReports.saveReport(report);
-    await outboxService.enqueueCall({ name: 'submitReport', request: buildSubmitRequest(report) });
+    try {
+      await outboxService.enqueueCall({
+        name: 'submitReport',
+        request: buildSubmitRequest(report),
+      });
+    } catch (error) {
+      await ownReports.deleteReport(report.id);
+      throw error;
+    }
     await pTimeout(outboxService.flushActions(), {
       milliseconds: REQUEST_TIMEOUT_MS,
       message: false,

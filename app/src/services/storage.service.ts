@@ -6,6 +6,8 @@ const UNREADABLE_KEY_PREFIX = 'waft:unreadable:';
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
+export class StorageWriteError extends Error {}
+
 function decodeValue<Value>(json: string, schema: z.ZodType<Value>): Value {
   return schema.parse(envelopeSchema.parse(JSON.parse(json)).data);
 }
@@ -61,8 +63,12 @@ export async function readCache<Value>(
   }
 }
 
-export function writeValue(key: string, data: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+export async function writeValue(key: string, data: unknown): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+  } catch (cause) {
+    throw new StorageWriteError(`Writing the key ${key} failed.`, { cause });
+  }
 }
 
 export function deleteValue(key: string): Promise<void> {

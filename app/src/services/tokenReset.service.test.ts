@@ -73,7 +73,9 @@ test('sends no queued action while it is unfinished', async () => {
 test('finishes after a restart when it was interrupted after the sign-out', async () => {
   const { tokenResetService, backend } = await loadWithReport();
   failWritesByPrefix('waft:outbox');
-  await expect(tokenResetService.resetToken()).rejects.toThrow('SQLITE_FULL');
+  await expect(tokenResetService.resetToken()).rejects.toThrow(
+    'Writing the key waft:outbox failed.',
+  );
   restoreWrites();
 
   const restartedRuntime = await loadTestRuntime(backend);

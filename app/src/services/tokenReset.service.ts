@@ -1,17 +1,18 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { AppDependencies } from '@/dependencies/AppDependencies';
 import { createIdentity } from '@/stores/identity.store';
 import type { Stores } from '@/stores/loadStores';
 import type { ApiService } from './api.service';
-import { deleteCachedLayer } from './areaCache.service';
+import { deleteCachedReports } from './areaCache.service';
 import type { OutboxService } from './outbox.service';
 import { deleteUnreadableValues } from './storage.service';
 
-interface TokenResetDependencies {
+interface TokenResetContext {
   stores: Stores;
   api: ApiService;
   outboxService: OutboxService;
   queryClient: QueryClient;
-  createUuid: () => string;
+  dependencies: AppDependencies;
 }
 
 export function createTokenResetService({
@@ -19,8 +20,8 @@ export function createTokenResetService({
   api,
   outboxService,
   queryClient,
-  createUuid,
-}: TokenResetDependencies) {
+  dependencies,
+}: TokenResetContext) {
   const { identity, outbox, ownReports, flags } = stores;
 
   async function deleteDeviceCopies() {
@@ -29,7 +30,8 @@ export function createTokenResetService({
     await flags.update(() => []);
     await ownReports.deleteAllReports();
     await deleteUnreadableValues();
-    await deleteCachedLayer('listReports');
+    await deleteCachedReports();
+    dependencies.sharing.deleteSharedFiles();
   }
 
   /** Every step is safe to repeat, and `isResetPending` is cleared last. */
@@ -39,7 +41,7 @@ export function createTokenResetService({
       await api.callFunction('deleteContributorData', null);
       await api.signOut();
       await deleteDeviceCopies();
-      await identity.update(() => createIdentity(createUuid()));
+      await identity.update(() => createIdentity(dependencies.createUuid()));
       // The refetch signs in with a new uid.
       void queryClient.resetQueries();
     });

@@ -33,6 +33,7 @@ export async function loadStores(createUuid: () => string, initialCenter: AreaCe
     map: createMapStore(initialCenter),
     reportDraft: createReportDraftStore(createUuid),
     toast: createToastStore(),
+    openSheetCount: createStore(() => 0),
     clock: createStore(() => ({ nowMs: Date.now() })),
   };
 }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { SAVE_FAILED_MESSAGE } from '@/content/messages';
 
 export interface Toast {
   message: string;
@@ -11,6 +12,7 @@ export function createToastStore() {
   return {
     ...store,
     showToast: (toast: Toast) => store.setState(toast, true),
+    showSaveError: () => store.setState({ tone: 'error', message: SAVE_FAILED_MESSAGE }, true),
     hideToast: () => store.setState(null, true),
   };
 }

@@ -7,7 +7,7 @@ export const STREET_ZOOM = 14;
 
 /** Pins this far in pt outside the view are mounted, so that a short pan reveals no gap. */
 const OFFSCREEN_MARGIN = 100;
-const WORLD_WIDTH_AT_ZOOM_0 = 256;
+export const WORLD_WIDTH_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_MILES = 24_901;
 const RELOAD_DISTANCE_MILES = 2000 / METERS_PER_MILE;
 const CONTINENTAL_US = { lat: 38.5, lon: -96, widthDeg: 62 };
@@ -21,7 +21,7 @@ function getMercatorScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
-function getZoomForWidth(widthDeg: number, viewWidth: number): number {
+export function getZoomForWidth(widthDeg: number, viewWidth: number): number {
   return Math.log2((360 * viewWidth) / (widthDeg * WORLD_WIDTH_AT_ZOOM_0));
 }
 

@@ -1,9 +1,9 @@
 import type { BoundingBox } from '@waft/core';
 import Supercluster from 'supercluster';
+import { WORLD_WIDTH_AT_ZOOM_0 } from './camera';
 import type { MapItem, MapLayer } from './mapItem';
 import { createItemPin, getClusterLabel, getPinKind, type Pin, type PinKind } from './pin';
 
-const TILE_SIZE = 256;
 /** Items that still overlap at this zoom stay one cluster, which opens a list. */
 export const MAX_CLUSTER_ZOOM = 17;
 
@@ -25,7 +25,7 @@ export function createClusterIndex(layer: MapLayer, items: MapItem[]) {
   const { radius, maxPinCount, mixedKind } = LAYER_OPTIONS[layer];
   const index = new Supercluster<{ item: MapItem }, { kind: PinKind }>({
     radius,
-    extent: TILE_SIZE,
+    extent: WORLD_WIDTH_AT_ZOOM_0,
     maxZoom: MAX_CLUSTER_ZOOM,
     map: ({ item }) => ({ kind: getPinKind(item) }),
     reduce: (cluster, { kind }) => {

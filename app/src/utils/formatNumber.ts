@@ -1,5 +1,9 @@
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatPercent(fraction: number): string {

@@ -51,6 +51,10 @@ export function createReportItem(
   };
 }
 
+export function isInArea(coordinates: Coordinates, area: Area | null): boolean {
+  return area !== null && getDistanceMiles(area, coordinates) <= area.radiusMiles;
+}
+
 export function filterByArea<Item extends Coordinates>(items: Item[], area: Area | null): Item[] {
-  return area ? items.filter((item) => getDistanceMiles(area, item) <= area.radiusMiles) : [];
+  return items.filter((item) => isInArea(item, area));
 }

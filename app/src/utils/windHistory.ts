@@ -20,15 +20,15 @@ export function findWindAtTime(history: Wind[], timestamp: string): Wind | null 
 
 interface WindSector {
   compassPoint: CompassPoint;
-  share: number;
+  fraction: number;
 }
 
-/** Each share is a fraction of `hourCount`. */
+/** Each fraction is of `hourCount`. */
 export interface WindRoseData {
   sectors: WindSector[];
   prevailingSector: WindSector;
-  calmShare: number;
-  variableShare: number;
+  calmFraction: number;
+  variableFraction: number;
   hourCount: number;
   startMs: number;
   endMs: number;
@@ -36,20 +36,22 @@ export interface WindRoseData {
 
 /** `history` has one reading per hour and must not be empty. */
 export function buildWindRose(history: Wind[]): WindRoseData {
-  const getShare = (predicate: (wind: Wind) => boolean) =>
+  const getFraction = (predicate: (wind: Wind) => boolean) =>
     history.filter(predicate).length / history.length;
   const timesMs = history.map((wind) => Date.parse(wind.observedAt));
   const sectors = COMPASS_POINTS.map((compassPoint) => ({
     compassPoint,
-    share: getShare(
+    fraction: getFraction(
       (wind) => wind.state === 'directional' && getCompassPoint(wind.directionDeg) === compassPoint,
     ),
   }));
   return {
     sectors,
-    prevailingSector: sectors.reduce((top, sector) => (sector.share > top.share ? sector : top)),
-    calmShare: getShare((wind) => wind.state === 'calm'),
-    variableShare: getShare((wind) => wind.state === 'variable'),
+    prevailingSector: sectors.reduce((top, sector) =>
+      sector.fraction > top.fraction ? sector : top,
+    ),
+    calmFraction: getFraction((wind) => wind.state === 'calm'),
+    variableFraction: getFraction((wind) => wind.state === 'variable'),
     hourCount: history.length,
     startMs: Math.min(...timesMs),
     endMs: Math.max(...timesMs),

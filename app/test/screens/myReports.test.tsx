@@ -40,28 +40,42 @@ test('a tap shows the report on the map', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says that no agency is told, and links to EPA', async () => {
+test('says that no agency is told', async () => {
+  await installOnFakeBackend();
+
+  await openTab('My reports');
+
+  expect(screen.getByText(/Waft sends nothing to any agency/)).toBeOnTheScreen();
+});
+
+test('links to EPA’s page for reporting a problem', async () => {
   await installOnFakeBackend();
   await openTab('My reports');
 
   await pressButton('Report a problem to EPA');
 
-  expect(screen.getByText(/Waft sends nothing to any agency/)).toBeOnTheScreen();
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     'https://echo.epa.gov/report-environmental-violations',
   );
 });
 
-test('a queued removal keeps its row as "Pending" and drops its pin', async () => {
-  await installOnFakeBackend();
-  await submitReport('Smoke');
-  await setNetworkConnected(false);
+describe('a queued removal', () => {
+  beforeEach(async () => {
+    await installOnFakeBackend();
+    await submitReport('Smoke');
+    await setNetworkConnected(false);
+    await removeInMyReports('Smoke');
+  });
 
-  await removeInMyReports('Smoke');
+  test('keeps its row as "Pending"', async () => {
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  await openTab('Map');
-  expect(listPinLabels()).toEqual([]);
+  test('drops its pin', async () => {
+    await openTab('Map');
+
+    expect(listPinLabels()).toEqual([]);
+  });
 });
 
 describe('a queued report that the server refuses', () => {

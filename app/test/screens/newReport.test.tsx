@@ -24,6 +24,13 @@ import {
 
 const PLACED_POINT = getPointEast(2);
 
+function delayNextFix(phone) {
+  const position = { ...PLACED_POINT, accuracyMeters: 10 };
+  phone.location.getCurrentPosition.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 3000, position)),
+  );
+}
+
 describe('fields', () => {
   test('three taps submit a report with the defaults', async () => {
     const { backend } = await installOnFakeBackend();
@@ -151,12 +158,7 @@ describe('location', () => {
   test('Submit waits for a slow fix instead of using the previous one', async () => {
     const { phone, backend } = await installOnFakeBackend();
     await submitReport('Smoke');
-    phone.location.getCurrentPosition.mockImplementation(
-      () =>
-        new Promise((resolve) =>
-          setTimeout(resolve, 3000, { ...PLACED_POINT, accuracyMeters: 10 }),
-        ),
-    );
+    delayNextFix(phone);
 
     await submitReport('Fuel');
 
@@ -194,6 +196,50 @@ describe('location', () => {
 
     await pressButton('Place a pin');
     await searchPlace('80216', 'Denver, CO 80216, ZIP code');
+    await pressButton('Use map center');
+    await submitForm();
+
+    expect(backend.listRequests('submitReport')).toMatchObject([roundCoordinates(PLACED_POINT)]);
+  });
+
+  test('a report discarded while Submit waits for a fix is not sent', async () => {
+    const { phone, backend } = await installOnFakeBackend();
+    delayNextFix(phone);
+    await openReportForm('Smoke');
+    await pressButton('Submit report');
+    await advanceTime(100);
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await advanceTime(5000);
+
+    expect(backend.reports).toEqual([]);
+  });
+
+  test('the placement map opens at the fix, not at the browsed area', async () => {
+    const { phone } = await installOnFakeBackend();
+    phone.location.getCurrentPosition.mockResolvedValue({ ...PLACED_POINT, accuracyMeters: 3000 });
+    await openReportForm('Smoke');
+
+    await pressButton('Place a pin');
+
+    expect(screen.getByTestId('placement-map').props.initialCamera.center.longitude).toBe(
+      PLACED_POINT.lon,
+    );
+  });
+
+  test('"Use map center" uses the center of a map that is still moving', async () => {
+    const { backend } = await installOnFakeBackend();
+    await openReportForm('Smoke');
+    await pressButton(/^Near Denver/);
+    const region = {
+      latitude: PLACED_POINT.lat,
+      longitude: PLACED_POINT.lon,
+      latitudeDelta: 0.01,
+      longitudeDelta: 0.01,
+    };
+
+    fireEvent(screen.getByTestId('placement-map'), 'regionChange', { nativeEvent: { region } });
     await pressButton('Use map center');
     await submitForm();
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS, MINUTE_MS } from '@waft/core';
+import { HOUR_MS, MINUTE_MS, roundCoordinates } from '@waft/core';
 import { buildFacility, buildReport, CENTER, getPointEast } from '../support/factories';
 import {
   failWithNetworkError,
@@ -16,6 +16,7 @@ import {
   findPin,
   listPinLabels,
   moveMap,
+  openTab,
   pressButton,
   submitReport,
 } from '../support/userActions';
@@ -65,6 +66,75 @@ test('a pan while offline keeps the cached area', async () => {
   await advanceTime(1000);
 
   expect(screen.getByText('AQI 58 · Moderate')).toBeOnTheScreen();
+});
+
+test('a pan on a connection where every call fails keeps the cached area', async () => {
+  const { phone, backend } = await installWithPins();
+  backend.call = failWithNetworkError;
+  await phone.relaunch();
+  await screen.findByText(/^Offline/);
+
+  moveMap(getPointEast(2));
+  await advanceTime(1000);
+
+  expect(screen.getByText('AQI 58 · Moderate')).toBeOnTheScreen();
+});
+
+test('reconnecting loads the area that was panned to while offline', async () => {
+  const { backend } = await installWithPins();
+  await setNetworkConnected(false);
+  moveMap(getPointEast(30));
+  await advanceTime(1000);
+
+  await setNetworkConnected(true);
+  await advanceTime(1000);
+
+  expect(backend.listRequests('getWind').at(-1)).toEqual(roundCoordinates(getPointEast(30)));
+});
+
+test('My location inside the cached area keeps that area while offline', async () => {
+  const { phone } = await installWithPins();
+  await setNetworkConnected(false);
+  phone.location.getCurrentPosition.mockResolvedValue({ ...getPointEast(0.5), accuracyMeters: 10 });
+
+  await pressButton('My location');
+  await advanceTime(1000);
+
+  expect(screen.getByText('AQI 58 · Moderate')).toBeOnTheScreen();
+});
+
+test('the radius of the cached area cannot change while offline', async () => {
+  await installWithPins();
+  await setNetworkConnected(false);
+  await pressButton('Filters');
+
+  await openTab('2 miles');
+
+  expect(screen.getByText('Reconnect to change the radius.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('5 miles')).toBeSelected();
+});
+
+test('a partly loaded area does not replace the cached one', async () => {
+  const { phone, backend } = await installWithPins();
+  backend.handlers.listFacilities = hangForever;
+  moveMap(getPointEast(2));
+  await advanceTime(1000);
+  await advanceTime(50);
+  await setNetworkConnected(false);
+
+  await phone.relaunch();
+
+  expect(listPinLabels()).toEqual(AREA_PIN_LABELS);
+});
+
+test('a pending report is sent on foreground, before its retry timer', async () => {
+  const { backend } = await installOnFakeBackend({ submitReport: failWithNetworkError });
+  await submitReport('Smoke');
+  backend.restoreHandlers();
+
+  await returnFromBackground();
+
+  expect(backend.reports).toHaveLength(1);
 });
 
 test('data from one area is not shown while another loads', async () => {

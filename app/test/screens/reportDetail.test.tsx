@@ -78,6 +78,16 @@ describe('an own report', () => {
     expect(screen.queryByRole('button', { name: /Flag|Hide/ })).toBeNull();
   });
 
+  test('Remove takes it off the map', async () => {
+    const { backend } = await openOwnReport();
+
+    await pressButton('Remove');
+    await pressButton('Remove report');
+
+    expect(listPinLabels()).toEqual([]);
+    expect(backend.listVisibleReports()).toEqual([]);
+  });
+
   test('"Report again" submits a second report of the same smell', async () => {
     const { backend } = await openOwnReport();
 

@@ -59,6 +59,33 @@ describe('Reset token', () => {
     );
   });
 
+  test('deletes the exported file', async () => {
+    const { phone } = await installOnFakeBackend();
+    await openResetSheet();
+
+    await pressButton('Delete and reset');
+    await screen.findByText(/you have a new token/);
+
+    expect(phone.sharing.deleteSharedFiles).toHaveBeenCalled();
+  });
+
+  test('is finished at the next launch after a failure', async () => {
+    const { phone, backend } = await installOnFakeBackend({
+      deleteContributorData: failWithNetworkError,
+    });
+    await submitReport('Smoke');
+    await openResetSheet();
+    await pressButton('Delete and reset');
+    await screen.findByText(/The reset didn’t finish/);
+    backend.restoreHandlers();
+
+    await phone.relaunch();
+    await openTab('My reports');
+
+    expect(await screen.findByText(/^No reports yet/)).toBeOnTheScreen();
+    expect(backend.reports).toEqual([]);
+  });
+
   test('cannot be confirmed offline', async () => {
     await installOnFakeBackend();
     await setNetworkConnected(false);

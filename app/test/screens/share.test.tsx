@@ -54,13 +54,19 @@ test('the map gets facilities and own reports, and no other contributor’s repo
   ]);
 });
 
-test('the map is centered on the rounded point, with no location dot', async () => {
+test('the map is centered on the rounded point', async () => {
   await shareHomeAddress();
 
-  expect(screen.getByTestId('share-map').props).toMatchObject({
-    showsUserLocation: false,
-    initialCamera: { center: { latitude: CENTER.lat, longitude: CENTER.lon } },
+  expect(screen.getByTestId('share-map').props.initialCamera.center).toEqual({
+    latitude: CENTER.lat,
+    longitude: CENTER.lon,
   });
+});
+
+test('the map has no location dot', async () => {
+  await shareHomeAddress();
+
+  expect(screen.getByTestId('share-map').props.showsUserLocation).toBe(false);
 });
 
 test('an address is named by its town and ZIP', async () => {

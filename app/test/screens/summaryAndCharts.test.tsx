@@ -7,9 +7,9 @@ import { listPinLabels, openTab, pressControl } from '../support/userActions';
 function installWithReports() {
   return installOnFakeBackend({
     reports: [
-      buildReport({ ageHours: 0.5, milesEast: 0, contributorId: 'first' }),
-      buildReport({ ageHours: 1, milesEast: 1, contributorId: 'second' }),
-      buildReport({ ageHours: 2, milesEast: 2, contributorId: 'second', smellType: 'fuel' }),
+      buildReport({ ageHours: 0.5, milesEast: -3, contributorId: 'first' }),
+      buildReport({ ageHours: 1, milesEast: -1, contributorId: 'second' }),
+      buildReport({ ageHours: 2, milesEast: 1, contributorId: 'second', smellType: 'fuel' }),
       buildReport({ ageHours: 48, milesEast: 3, smellType: 'coffee', pleasant: true }),
     ],
   });

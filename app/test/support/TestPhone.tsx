@@ -33,7 +33,11 @@ function createStubLocation(position) {
 export class TestPhone {
   storageEntries = [];
   map = { Surface: GoogleMapSurface, Marker: GoogleMapMarker, Circle: GoogleMapCircle };
-  sharing = { shareViewImage: jest.fn(async () => {}), shareCsvFile: jest.fn(async () => {}) };
+  sharing = {
+    deleteSharedFiles: jest.fn(),
+    shareViewImage: jest.fn(async () => {}),
+    shareCsvFile: jest.fn(async () => {}),
+  };
 
   constructor({ connectBackend, position }) {
     this.connectBackend = connectBackend;

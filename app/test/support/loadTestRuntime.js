@@ -13,5 +13,9 @@ beforeEach(async () => {
 
 /** Loads the stores and services from the current storage, as a launch does, with no screens. */
 export function loadTestRuntime(backend = new FakeBackend()) {
-  return loadRuntime({ backend, createUuid: randomUUID });
+  return loadRuntime({
+    backend,
+    sharing: { deleteSharedFiles: jest.fn() },
+    createUuid: randomUUID,
+  });
 }

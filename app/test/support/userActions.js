@@ -1,5 +1,6 @@
 import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -16,7 +17,7 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export function advanceTime(durationMs) {

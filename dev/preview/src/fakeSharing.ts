@@ -16,4 +16,7 @@ export const fakeSharing: SharingProvider = {
     downloadFile(fileName, `data:text/csv;charset=utf-8,${encodeURIComponent(contents)}`);
     return Promise.resolve();
   },
+
+  // A download leaves no copy with the page.
+  deleteSharedFiles: () => undefined,
 };

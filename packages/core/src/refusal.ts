@@ -18,6 +18,9 @@ export const refusalReasonSchema = z.enum([
 ]);
 
 /** The `details` of every coded error that a callable throws. */
-export const refusalDetailsSchema = z.object({ reason: refusalReasonSchema });
+export const refusalDetailsSchema = z.object({
+  // A reason that a later server adds is still a refusal, and must not be retried forever.
+  reason: z.string().pipe(refusalReasonSchema.catch('invalid_request')),
+});
 
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;

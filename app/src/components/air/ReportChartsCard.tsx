@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useAreaData } from '@/hooks/useAreaData';
 import { useNow } from '@/hooks/useNow';
+import { formatNumber } from '@/utils/formatNumber';
 import { countReportsByDay, countReportsByHour } from '@/utils/reportHistograms';
 import { Histogram } from './Histogram';
 import { ReadingCard } from './ReadingCard';
@@ -14,7 +15,7 @@ function LegendEntry({ kind, count }: { kind: 'pleasant' | 'unpleasant'; count: 
     <View className="flex-row items-center gap-1.5">
       <PinIcon kind={kind} size={24} />
       <Text size="sm" weight="medium">
-        {count.toLocaleString('en-US')} {kind}
+        {formatNumber(count)} {kind}
       </Text>
     </View>
   );

@@ -10,11 +10,11 @@ import { formatDateTime } from '@/utils/formatTime';
 import { buildWindRose, type WindRoseData } from '@/utils/windHistory';
 import { WindRose } from './WindRose';
 
-function ShareFigure({ share, label }: { share: number; label: string }) {
+function FractionFigure({ fraction, label }: { fraction: number; label: string }) {
   return (
     <View accessible>
       <Text size="lg" weight="semibold">
-        {formatPercent(share)}
+        {formatPercent(fraction)}
       </Text>
       <Text size="sm" color="secondary">
         {label}
@@ -29,14 +29,16 @@ function WindStatistics({ rose }: { rose: WindRoseData }) {
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="gap-2">
-          {prevailingSector.share > 0 && (
-            <ShareFigure
-              share={prevailingSector.share}
+          {prevailingSector.fraction > 0 && (
+            <FractionFigure
+              fraction={prevailingSector.fraction}
               label={`from ${prevailingSector.compassPoint}`}
             />
           )}
-          <ShareFigure share={rose.calmShare} label="calm" />
-          {rose.variableShare > 0 && <ShareFigure share={rose.variableShare} label="variable" />}
+          <FractionFigure fraction={rose.calmFraction} label="calm" />
+          {rose.variableFraction > 0 && (
+            <FractionFigure fraction={rose.variableFraction} label="variable" />
+          )}
         </View>
         <WindRose rose={rose} />
       </View>

@@ -21,14 +21,14 @@ function buildPetalPath(bearingDeg: number, radius: number): string {
   return `M 0 0 L ${start.x} ${start.y} A ${radius} ${radius} 0 0 1 ${end.x} ${end.y} Z`;
 }
 
-function describeRose({ sectors, calmShare, variableShare }: WindRoseData): string {
-  const shares = sectors
-    .filter(({ share }) => share > 0)
-    .map(({ compassPoint, share }) => `from ${compassPoint} ${formatPercent(share)}`);
-  return `Wind by share of hours: ${[...shares, `calm ${formatPercent(calmShare)}`, `variable ${formatPercent(variableShare)}`].join(', ')}`;
+function describeRose({ sectors, calmFraction, variableFraction }: WindRoseData): string {
+  const fractions = sectors
+    .filter(({ fraction }) => fraction > 0)
+    .map(({ compassPoint, fraction }) => `from ${compassPoint} ${formatPercent(fraction)}`);
+  return `Wind by share of hours: ${[...fractions, `calm ${formatPercent(calmFraction)}`, `variable ${formatPercent(variableFraction)}`].join(', ')}`;
 }
 
-/** A petal's area is proportional to the share of hours with wind from its direction. */
+/** A petal's area is proportional to the fraction of hours with wind from its direction. */
 export function WindRose({ rose }: { rose: WindRoseData }) {
   const { colors } = useTheme();
   const { sectors, prevailingSector } = rose;
@@ -46,12 +46,12 @@ export function WindRose({ rose }: { rose: WindRoseData }) {
         ))}
         {sectors.map(
           (sector, sectorIndex) =>
-            sector.share > 0 && (
+            sector.fraction > 0 && (
               <Path
                 key={sector.compassPoint}
                 d={buildPetalPath(
                   (sectorIndex * 360) / sectors.length,
-                  OUTER_RADIUS * Math.sqrt(sector.share / prevailingSector.share),
+                  OUTER_RADIUS * Math.sqrt(sector.fraction / prevailingSector.fraction),
                 )}
                 fill={sector === prevailingSector ? colors.wind : colors.windTint}
               />

@@ -4,7 +4,6 @@ import { DETAIL_SHEET_HEIGHT_RATIO } from '@/components/map/mapLayout';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { OverlaySheet } from '@/components/ui/OverlaySheet';
 import { COMPACT_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStores } from '@/hooks/useRuntime';
 
 interface DetailSheetProps {
@@ -21,10 +20,10 @@ export function DetailSheet({
 }: PropsWithChildren<DetailSheetProps>) {
   const { clearSelection } = useStores().map;
   const { height } = useWindowDimensions();
-  useAnnouncement(title);
 
   return (
     <OverlaySheet
+      title={title}
       hasBackdrop={false}
       maxHeight={height * DETAIL_SHEET_HEIGHT_RATIO}
       onClose={clearSelection}

@@ -4,7 +4,7 @@ import { PinIcon } from '@/components/pins/PinIcon';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { useOpenLink } from '@/hooks/useOpenLink';
+import { useLinking } from '@/hooks/useLinking';
 import { formatOffset } from '@/utils/formatDistance';
 import type { FacilityItem, SiteItem } from '@/utils/mapItem';
 import { getPinKind, getRecordTypeLabel } from '@/utils/pin';
@@ -24,7 +24,7 @@ export function RecordSheet({
   disclaimer,
   children,
 }: PropsWithChildren<RecordSheetProps>) {
-  const openLink = useOpenLink();
+  const { openLink } = useLinking();
   return (
     <DetailSheet
       icon={<PinIcon kind={getPinKind(record)} size={48} />}

@@ -1,12 +1,12 @@
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useOpenLink } from '@/hooks/useOpenLink';
+import { useLinking } from '@/hooks/useLinking';
 
 const EPA_REPORTING_URL = 'https://echo.epa.gov/report-environmental-violations';
 
 export function AgencyNotice() {
-  const openLink = useOpenLink();
+  const { openLink } = useLinking();
   return (
     <Card className="items-start px-3 pb-0 pt-3">
       <Text size="sm" color="secondary" className="-mb-1">

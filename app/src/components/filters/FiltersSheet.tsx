@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAreaData } from '@/hooks/useAreaData';
+import { useChangeRadius } from '@/hooks/useChangeRadius';
 import { useSettings } from '@/hooks/useSettings';
 import { useRootNavigation } from '@/navigation/routes';
 import { DEFAULT_FILTERS } from '@/stores/settings.store';
@@ -22,9 +23,16 @@ const RADIUS_OPTIONS = RADIUS_MILES_OPTIONS.map((value) => ({ value, label: `${v
 export function FiltersSheet({ onClose }: { onClose: () => void }) {
   const navigation = useRootNavigation();
   const { settings, changeSettings } = useSettings();
+  const changeRadius = useChangeRadius();
   const { facilities } = useAreaData();
   const hasAllCategories = settings.categories.length === FACILITY_CATEGORIES.length;
   const facilityCount = facilities.status === 'ready' ? facilities.items.length : 0;
+
+  function resetFilters() {
+    const { radiusMiles, ...layerFilters } = DEFAULT_FILTERS;
+    changeSettings(() => layerFilters);
+    changeRadius(radiusMiles);
+  }
 
   const footer = (
     <BottomBar>
@@ -40,12 +48,12 @@ export function FiltersSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <OverlaySheet footer={footer} onClose={onClose}>
+    <OverlaySheet title="Filters" footer={footer} onClose={onClose}>
       <View className="flex-row items-center gap-3">
         <Text role="heading" size="xl" weight="bold" className="flex-1">
           Filters
         </Text>
-        <TextButton label="Reset" onPress={() => changeSettings(() => DEFAULT_FILTERS)} />
+        <TextButton label="Reset" onPress={resetFilters} />
         <CloseButton onPress={onClose} />
       </View>
       <View className="gap-2">
@@ -53,7 +61,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }) {
         <SegmentedControl
           options={RADIUS_OPTIONS}
           selectedValue={settings.radiusMiles}
-          onSelect={(radiusMiles) => changeSettings(() => ({ radiusMiles }))}
+          onSelect={changeRadius}
         />
       </View>
       <View>

@@ -7,10 +7,9 @@ import { useAreaQuery } from '@/hooks/useAreaQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRecordItems } from '@/hooks/useRecordItems';
 import { useReportItems } from '@/hooks/useReportItems';
-import { useStores } from '@/hooks/useRuntime';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { getRefusalReason } from '@/services/api.service';
-import { saveCachedCenter } from '@/services/areaCache.service';
 import { SourceFailureError } from '@/services/queries';
 import { getLayerState, getQueryState } from '@/utils/layerState';
 
@@ -20,9 +19,13 @@ function isBackendUnreachable({ error }: UseQueryResult): boolean {
   );
 }
 
+function hasResponse({ dataUpdatedAt, error }: UseQueryResult): boolean {
+  return dataUpdatedAt > 0 || error instanceof SourceFailureError;
+}
+
 /** Loads the layers of the current area in parallel, once for all screens. */
 export function AreaDataProvider({ children }: PropsWithChildren) {
-  const stores = useStores();
+  const { stores, areaCacheService } = useRuntime();
   const isOnline = useIsOnline();
   const handleSaveError = useSaveErrorHandler();
   const center = useStore(stores.map, (state) => state.center);
@@ -35,7 +38,7 @@ export function AreaDataProvider({ children }: PropsWithChildren) {
   const sitesQuery = useAreaQuery('listSites', area);
   const windQuery = useAreaQuery('getWind', point);
   const airQualityQuery = useAreaQuery('getAirQuality', point);
-  const locality = getQueryState(useAreaQuery('reverseGeocode', point)).data;
+  const localityQuery = useAreaQuery('reverseGeocode', point);
   const layerQueries = [reportsQuery, facilitiesQuery, sitesQuery, windQuery, airQualityQuery];
 
   const { weekReports, filteredReports } = useReportItems(reportsQuery.data?.reports, area);
@@ -46,12 +49,20 @@ export function AreaDataProvider({ children }: PropsWithChildren) {
   );
 
   const loadedAtMs = Math.max(...layerQueries.map((query) => query.dataUpdatedAt)) || null;
-  const loadedCenter = loadedAtMs === null ? null : center;
+  const isOffline = !isOnline || layerQueries.every(isBackendUnreachable);
+
+  // A partly loaded area must not replace a complete one in the offline cache.
+  const cacheableCenter = [reportsQuery, facilitiesQuery, sitesQuery].every(hasResponse)
+    ? center
+    : null;
+  const responseTimes = [...layerQueries, localityQuery].map((query) => query.dataUpdatedAt).join();
   useEffect(() => {
-    if (loadedCenter) saveCachedCenter(loadedCenter).catch(handleSaveError);
-  }, [loadedCenter, handleSaveError]);
+    if (cacheableCenter)
+      areaCacheService.saveArea(cacheableCenter, radiusMiles).catch(handleSaveError);
+  }, [cacheableCenter, radiusMiles, responseTimes, areaCacheService, handleSaveError]);
 
   const reportsState = getQueryState(reportsQuery);
+  const locality = getQueryState(localityQuery).data;
   const localityLabel = locality?.label ? `Near ${locality.label}` : 'This area';
   const areaData: AreaData = {
     area,
@@ -60,7 +71,8 @@ export function AreaDataProvider({ children }: PropsWithChildren) {
     isOutsideCoverage:
       locality?.isInCoverage === false ||
       layerQueries.some(({ error }) => getRefusalReason(error) === 'outside_coverage'),
-    isOffline: !isOnline || layerQueries.every(isBackendUnreachable),
+    isOffline,
+    isShowingCache: isOffline && loadedAtMs !== null,
     loadedAtMs,
     reports: { ...reportsState, items: filteredReports },
     weekReports,

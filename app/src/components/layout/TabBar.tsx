@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { SpringPressable } from '@/components/ui/SpringPressable';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { Text } from '@/components/ui/Text';
 import { useStartReport } from '@/hooks/useStartReport';
 import { SHADOWS } from '@/theme/colors';
@@ -35,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
       <SpringPressable
         key={routeName}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={label}
         aria-selected={isActive}
         accessibilityShowsLargeContentViewer

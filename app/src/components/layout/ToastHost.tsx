@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@waft/core';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -47,10 +47,11 @@ export function ToastHost() {
         top: insets.top + 2,
         left: 12,
         right: 12,
-        pointerEvents: action ? 'auto' : 'none',
       }}
     >
-      <View
+      <Pressable
+        accessible={false}
+        onPress={store.hideToast}
         className="min-h-14 flex-row items-center gap-2.5 rounded-card px-4"
         style={{ backgroundColor: colors[tint], boxShadow: SHADOWS.floating }}
       >
@@ -68,7 +69,7 @@ export function ToastHost() {
             }}
           />
         )}
-      </View>
+      </Pressable>
     </Animated.View>
   );
 }

@@ -7,7 +7,8 @@ import { MARKER_Z_INDEXES } from './markerZIndexes';
 
 /** Drawn over the layers, so that it also shows an item that is inside a cluster. */
 export const SelectionMarker = memo(function SelectionMarker({ item }: { item: MapItem }) {
-  const { Marker } = useRuntime().dependencies.map;
+  const { stores, dependencies } = useRuntime();
+  const { Marker } = dependencies.map;
   const { lat, lon, kind, label } = createItemPin(item);
   return (
     <Marker
@@ -16,6 +17,7 @@ export const SelectionMarker = memo(function SelectionMarker({ item }: { item: M
       size={HALO_SIZE}
       zIndex={MARKER_Z_INDEXES.selection}
       accessibilityLabel={`Selected: ${label}`}
+      onPress={stores.map.clearSelection}
     >
       <HighlightedPinIcon kind={kind} />
     </Marker>

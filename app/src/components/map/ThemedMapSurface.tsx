@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useStore } from 'zustand';
 import type { MapSurfaceProps } from '@/dependencies/MapComponents';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -9,5 +11,12 @@ export function ThemedMapSurface(props: Omit<MapSurfaceProps, 'mapStyle' | 'colo
   const { Surface } = dependencies.map;
   const { colorScheme } = useTheme();
   const mapStyle = useStore(stores.settings, (state) => state.mapStyle);
-  return <Surface mapStyle={mapStyle} colorScheme={colorScheme} {...props} />;
+  // An interactive map runs under the status bar, and satellite imagery is dark in both themes.
+  const needsLightStatusBar = useIsFocused() && props.isInteractive && mapStyle === 'satellite';
+  return (
+    <>
+      {needsLightStatusBar && <StatusBar style="light" />}
+      <Surface mapStyle={mapStyle} colorScheme={colorScheme} {...props} />
+    </>
+  );
 }

@@ -1,1 +1,2 @@
-export const MARKER_Z_INDEXES = { site: 1, facility: 2, center: 3, report: 4, selection: 5 };
+/** On Android every marker consumes presses, so the center marker is below the pins. */
+export const MARKER_Z_INDEXES = { center: 1, site: 2, facility: 3, report: 4, selection: 5 };

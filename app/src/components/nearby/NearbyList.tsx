@@ -8,7 +8,7 @@ import { LAYER_TITLES } from '@/content/mapLabels';
 import { getItemLayer, useAreaData } from '@/hooks/useAreaData';
 import { useSettings } from '@/hooks/useSettings';
 import { isLayerEnabled } from '@/stores/settings.store';
-import { formatCount } from '@/utils/formatNumber';
+import { formatCount, formatNumber } from '@/utils/formatNumber';
 import { MAP_LAYERS, type MapItem, type MapLayer } from '@/utils/mapItem';
 import { ItemRow } from './ItemRow';
 import { NearbyListPlaceholder } from './NearbyListPlaceholder';
@@ -27,7 +27,7 @@ export function NearbyList({ area }: { area: Area }) {
     return {
       value: layer,
       label: hasCount
-        ? `${LAYER_TITLES[layer]} ${itemLayer.items.length.toLocaleString('en-US')}`
+        ? `${LAYER_TITLES[layer]} ${formatNumber(itemLayer.items.length)}`
         : LAYER_TITLES[layer],
     };
   });

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LAYER_TITLES } from '@/content/mapLabels';
 import { formatNoFacilitiesMessage } from '@/content/messages';
 import { getItemLayer, useAreaData } from '@/hooks/useAreaData';
+import { useChangeRadius } from '@/hooks/useChangeRadius';
 import { useStores } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { useStartReport } from '@/hooks/useStartReport';
@@ -22,6 +23,7 @@ export function NearbyListPlaceholder({ layer }: { layer: MapLayer }) {
   const { map } = useStores();
   const areaData = useAreaData();
   const { settings, changeSettings } = useSettings();
+  const changeRadius = useChangeRadius();
   const startReport = useStartReport();
   const itemLayer = getItemLayer(areaData, layer);
   const unfilteredCounts = {
@@ -57,7 +59,7 @@ export function NearbyListPlaceholder({ layer }: { layer: MapLayer }) {
   const widerRadiusMiles = RADIUS_MILES_OPTIONS.find((miles) => miles > settings.radiusMiles);
   const widenAction = widerRadiusMiles && {
     label: `Widen to ${widerRadiusMiles} miles`,
-    onPress: () => changeSettings(() => ({ radiusMiles: widerRadiusMiles })),
+    onPress: () => changeRadius(widerRadiusMiles),
   };
 
   switch (layer) {

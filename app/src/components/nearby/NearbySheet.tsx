@@ -1,16 +1,17 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import type { Area } from '@waft/core';
 import { Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { SHEET_HANDLE_HEIGHT, ThemedSheet } from '@/components/ui/ThemedSheet';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useStores } from '@/hooks/useRuntime';
-import { useSheetAppearance } from '@/hooks/useSheetAppearance';
 import { PEEK_INDEX } from '@/stores/map.store';
 import { NearbyList } from './NearbyList';
 import { NearbySummary } from './NearbySummary';
 
-const HANDLE_HEIGHT = 24;
 const HALF_INDEX = 1;
+/** The fully open sheet stops below the search pill. */
+const SEARCH_ROW_HEIGHT = 58;
 
 interface NearbySheetProps {
   area: Area;
@@ -20,9 +21,9 @@ interface NearbySheetProps {
 
 export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbySheetProps) {
   const { map } = useStores();
+  const insets = useSafeAreaInsets();
   const snapIndex = useStore(map, (state) => state.nearbySheetIndex);
   const hasSelection = useStore(map, (state) => state.selectedItems.length > 0);
-  const appearance = useSheetAppearance();
   const isExpanded = snapIndex > PEEK_INDEX;
 
   function toggleSheet() {
@@ -31,12 +32,12 @@ export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbyShee
   useBackButton(toggleSheet, isExpanded && !hasSelection);
 
   return (
-    <BottomSheet
-      {...appearance}
+    <ThemedSheet
       // Collapses behind a detail sheet, and returns to its position when that closes.
       index={hasSelection ? PEEK_INDEX : snapIndex}
       enableDynamicSizing={false}
-      snapPoints={[peekHeight, '56%', '88%']}
+      topInset={insets.top + SEARCH_ROW_HEIGHT}
+      snapPoints={[peekHeight, '66%', '100%']}
       onChange={(index) => {
         if (!hasSelection) map.setState({ nearbySheetIndex: Math.max(index, PEEK_INDEX) });
       }}
@@ -47,12 +48,14 @@ export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbyShee
         accessibilityHint="Shows or hides the list of what is nearby"
         // The bottom padding keeps the text clear of the raised + button.
         className="px-4 pb-6 active:opacity-70"
-        onLayout={(event) => onPeekHeightChange(HANDLE_HEIGHT + event.nativeEvent.layout.height)}
+        onLayout={(event) =>
+          onPeekHeightChange(SHEET_HANDLE_HEIGHT + event.nativeEvent.layout.height)
+        }
         onPress={toggleSheet}
       >
         <NearbySummary />
       </Pressable>
       <NearbyList area={area} />
-    </BottomSheet>
+    </ThemedSheet>
   );
 }

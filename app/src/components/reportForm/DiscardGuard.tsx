@@ -18,7 +18,7 @@ export function DiscardGuard({ isActive }: { isActive: boolean }) {
   return (
     <ConfirmSheet
       title="Discard this report?"
-      message="Your note hasn’t been saved."
+      message="It hasn’t been saved or shared yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={() => navigation.dispatch(blockedAction)}

@@ -4,7 +4,6 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableRow } from '@/components/ui/PressableRow';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ReportLocation } from '@/hooks/useReportLocation';
-import { useRootNavigation } from '@/navigation/routes';
 
 function getTitle({ isLocating, problem, placeLabel, isPlaced }: ReportLocation): string {
   if (isLocating) return 'Finding your location…';
@@ -20,7 +19,6 @@ export function LocationField({
   location: ReportLocation;
   onClearPin: () => void;
 }) {
-  const navigation = useRootNavigation();
   return (
     <>
       <PressableRow
@@ -30,7 +28,7 @@ export function LocationField({
         subtitle={
           location.isOutsideCoverage ? COVERAGE_MESSAGE : 'Shared to about 300 m, never exact'
         }
-        onPress={() => navigation.navigate('PlacePin')}
+        onPress={location.openPinPlacement}
       />
       {location.isPlaced && (
         <View className="-mt-2 items-start pl-8">

@@ -2,10 +2,8 @@ import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
 import { LOCATION_PROBLEM_CONTENT, LOCATION_REMEDY_LABELS } from '@/content/locationProblems';
 import type { ReportLocation } from '@/hooks/useReportLocation';
-import { useRootNavigation } from '@/navigation/routes';
 
 export function LocationProblemNotice({ location }: { location: ReportLocation }) {
-  const navigation = useRootNavigation();
   if (!location.problem) return null;
   const { message, remedy } = LOCATION_PROBLEM_CONTENT[location.problem];
 
@@ -14,10 +12,10 @@ export function LocationProblemNotice({ location }: { location: ReportLocation }
       icon="location-outline"
       message={`${message} Long-press the map to place a pin instead.`}
     >
-      <TextButton label="Place a pin" onPress={() => navigation.navigate('PlacePin')} />
+      <TextButton label="Place a pin" onPress={location.openPinPlacement} />
       <TextButton
         label={LOCATION_REMEDY_LABELS[remedy]}
-        onPress={() => void location.applyRemedy(remedy)}
+        onPress={() => location.applyRemedy(remedy)}
       />
     </Notice>
   );

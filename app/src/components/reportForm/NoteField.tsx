@@ -12,12 +12,13 @@ const ROW_PROPS = { leading: <Icon name="lock-closed-outline" />, subtitle: 'Sta
 
 interface NoteFieldProps {
   note: string;
+  isEditable: boolean;
   onChange: (note: string) => void;
   onFocusChange: (isFocused: boolean) => void;
 }
 
 /** The input has no `maxLength`, which would cut pasted text without a message. */
-export function NoteField({ note, onChange, onFocusChange }: NoteFieldProps) {
+export function NoteField({ note, isEditable, onChange, onFocusChange }: NoteFieldProps) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -38,6 +39,7 @@ export function NoteField({ note, onChange, onFocusChange }: NoteFieldProps) {
         aria-label="Private note"
         autoFocus
         multiline
+        editable={isEditable}
         textAlignVertical="top"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder="Anything you want to remember"

@@ -5,14 +5,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { InfoSection } from '@/content/InfoSection';
-import { useOpenLink } from '@/hooks/useOpenLink';
+import { useLinking } from '@/hooks/useLinking';
 
 /** `children` follow the last section. */
 export function InfoSectionList({
   sections,
   children,
 }: PropsWithChildren<{ sections: InfoSection[] }>) {
-  const openLink = useOpenLink();
+  const { openLink } = useLinking();
   return (
     <View className="gap-3">
       {sections.map(({ icon, title, body, link }) => (

@@ -27,7 +27,7 @@ export function ConfirmSheet({
   children,
 }: PropsWithChildren<ConfirmSheetProps>) {
   return (
-    <OverlaySheet onClose={onCancel}>
+    <OverlaySheet title={title} onClose={onCancel}>
       <View className="gap-1.5">
         <Text role="heading" size="xl" weight="bold">
           {title}

@@ -1,12 +1,14 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useSheetAppearance } from '@/hooks/useSheetAppearance';
+import { useStores } from '@/hooks/useRuntime';
+import { ThemedSheet } from './ThemedSheet';
 
 const FADE_DURATION_MS = 150;
 const MIN_TOP_GAP = 24;
@@ -16,6 +18,8 @@ const styles = StyleSheet.create({
 });
 
 interface OverlaySheetProps {
+  /** Announced to screen reader users when the sheet opens. */
+  title: string;
   /** The backdrop dims the screen behind the sheet and blocks touches on it. */
   hasBackdrop?: boolean;
   maxHeight?: number;
@@ -26,23 +30,30 @@ interface OverlaySheetProps {
 
 /** A sheet over the whole window, tab bar included. It is open for as long as it is mounted. */
 export function OverlaySheet({
+  title,
   hasBackdrop = true,
   maxHeight = Infinity,
   footer,
   onClose,
   children,
 }: PropsWithChildren<OverlaySheetProps>) {
-  const appearance = useSheetAppearance();
+  const { openSheetCount } = useStores();
   const insets = useSafeAreaInsets();
   const height = Math.min(maxHeight, useWindowDimensions().height - insets.top - MIN_TOP_GAP);
   const isScreenFocused = useIsFocused();
   useBackButton(onClose);
+  useAnnouncement(title);
+
+  useEffect(() => {
+    if (!isScreenFocused) return;
+    openSheetCount.setState((count) => count + 1);
+    return () => openSheetCount.setState((count) => count - 1);
+  }, [isScreenFocused, openSheetCount]);
 
   if (!isScreenFocused) return null;
   return (
     <Portal>
       <Animated.View
-        aria-modal
         entering={FadeIn.duration(FADE_DURATION_MS)}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
         style={styles.overlay}
@@ -51,8 +62,7 @@ export function OverlaySheet({
         {hasBackdrop && (
           <Pressable accessible={false} className="absolute inset-0 bg-scrim" onPress={onClose} />
         )}
-        <BottomSheet
-          {...appearance}
+        <ThemedSheet
           enablePanDownToClose
           enableDynamicSizing={!footer}
           maxDynamicContentSize={height}
@@ -68,7 +78,7 @@ export function OverlaySheet({
             </View>
           </BottomSheetScrollView>
           {footer}
-        </BottomSheet>
+        </ThemedSheet>
       </Animated.View>
     </Portal>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { SHADOWS } from '@/theme/colors';
 import { mergeClasses } from '@/utils/mergeClasses';
 import { SpringPressable } from './SpringPressable';
+import { TAB_ROLE } from './tabRole';
 import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 
 interface SegmentedControlProps<Value> {
@@ -22,7 +23,7 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <SpringPressable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             containerClassName="shrink grow"

@@ -28,6 +28,7 @@ export function GoogleMapSurface({
   showsUserLocation = false,
   onReady,
   onTilesLoaded,
+  onCameraMove,
   onCameraIdle,
   onPress,
   onLongPress,
@@ -65,9 +66,16 @@ export function GoogleMapSurface({
     onReady?.();
   }
 
+  function hasSize(region: Region): boolean {
+    return widthRef.current > 0 && region.longitudeDelta !== 0;
+  }
+
+  function handleRegionChange(region: Region) {
+    if (hasSize(region)) onCameraMove?.(getRegionCamera(region, widthRef.current));
+  }
+
   function handleRegionChangeComplete(region: Region, { isGesture }: Details) {
-    const hasSize = widthRef.current > 0 && region.longitudeDelta !== 0;
-    if (!hasSize) return;
+    if (!hasSize(region)) return;
     const camera = getRegionCamera(region, widthRef.current);
     const target = animationTargetRef.current;
     animationTargetRef.current = null;
@@ -109,6 +117,7 @@ export function GoogleMapSurface({
       }}
       onMapReady={handleMapReady}
       onMapLoaded={() => onTilesLoaded?.()}
+      onRegionChange={handleRegionChange}
       onRegionChangeComplete={handleRegionChangeComplete}
       onPress={({ nativeEvent }) => {
         // A marker's press event bubbles to the map.

@@ -1,8 +1,8 @@
 import { wrapLongitude } from '@waft/core';
 import type { Region } from 'react-native-maps';
 import type { Camera } from '@/dependencies/MapComponents';
+import { getZoomForWidth } from '@/utils/camera';
 
-const WORLD_WIDTH_AT_ZOOM_0_PT = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function projectLatitude(lat: number): number {
@@ -23,6 +23,6 @@ export function getRegionCamera(region: Region, widthPt: number): Camera {
   return {
     lat: unprojectLatitude((northY + southY) / 2),
     lon: wrapLongitude(region.longitude),
-    zoom: Math.log2((360 / widthDeg) * (widthPt / WORLD_WIDTH_AT_ZOOM_0_PT)),
+    zoom: getZoomForWidth(widthDeg, widthPt),
   };
 }

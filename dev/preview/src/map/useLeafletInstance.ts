@@ -21,10 +21,16 @@ const MAP_OPTIONS = {
 /** Creates a Leaflet map in the container and forwards its events to the callbacks in `props`. */
 export function useLeafletInstance(
   containerRef: RefObject<HTMLDivElement | null>,
-  props: Pick<MapSurfaceProps, 'initialCamera' | 'onCameraIdle' | 'onPress' | 'onLongPress'>,
+  props: Pick<
+    MapSurfaceProps,
+    'initialCamera' | 'onCameraMove' | 'onCameraIdle' | 'onPress' | 'onLongPress'
+  >,
 ) {
   const [initialCamera] = useState(props.initialCamera);
   const [instance, setInstance] = useState<{ map: LeafletMap; camera: PaddedCamera }>();
+  const handleMove = useEffectEvent((camera: PaddedCamera) =>
+    props.onCameraMove?.(camera.getCamera()),
+  );
   const handleMoveEnd = useEffectEvent((camera: PaddedCamera) =>
     props.onCameraIdle?.(camera.getCamera()),
   );
@@ -38,6 +44,7 @@ export function useLeafletInstance(
     const camera = new PaddedCamera(map);
     const createdInstance = { map, camera };
     camera.moveCamera(initialCamera, 0);
+    map.on('move', () => handleMove(camera));
     map.on('moveend', () => handleMoveEnd(camera));
     addPressListeners(
       map,
