@@ -20,7 +20,7 @@ export const FACILITY_CATEGORY_CONTENT: Record<
 export const SITE_TYPE_CONTENT: Record<SiteType, { label: string; description: string }> = {
   superfund: {
     label: 'Superfund site',
-    description: 'Contaminated land in EPA’s long-term cleanup program.',
+    description: 'Land that is or was in EPA’s long-term cleanup program.',
   },
   brownfield: {
     label: 'Brownfield',

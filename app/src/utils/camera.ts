@@ -25,7 +25,7 @@ export function getZoomForWidth(widthDeg: number, viewWidth: number): number {
   return Math.log2((360 * viewWidth) / (widthDeg * WORLD_WIDTH_AT_ZOOM_0));
 }
 
-function getDegreesPerPoint({ lat, zoom }: Camera): Coordinates {
+export function getDegreesPerPoint({ lat, zoom }: Omit<Camera, 'lon'>): Coordinates {
   const lon = 360 / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom);
   return { lat: lon * getMercatorScale(lat), lon };
 }

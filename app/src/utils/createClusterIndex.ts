@@ -1,24 +1,25 @@
 import type { BoundingBox } from '@waft/core';
 import Supercluster from 'supercluster';
+import type { Camera } from '@/dependencies/MapComponents';
 import { WORLD_WIDTH_AT_ZOOM_0 } from './camera';
 import type { MapItem, MapLayer } from './mapItem';
 import { createItemPin, getClusterLabel, getPinKind, type Pin, type PinKind } from './pin';
 
 /** Items that still overlap at this zoom stay one cluster, which opens a list. */
-export const MAX_CLUSTER_ZOOM = 17;
+const MAX_CLUSTER_ZOOM = 17;
 
 /** The pin limits leave room under 150 markers for the center marker and the selected pin. */
 const LAYER_OPTIONS: Record<MapLayer, { radius: number; maxPinCount: number; mixedKind: PinKind }> =
   {
     report: { radius: 68, maxPinCount: 60, mixedKind: 'mixed_reports' },
-    facility: { radius: 40, maxPinCount: 55, mixedKind: 'other' },
+    facility: { radius: 52, maxPinCount: 55, mixedKind: 'other' },
     site: { radius: 84, maxPinCount: 30, mixedKind: 'mixed_sites' },
   };
 
 export interface IndexedPin extends Pin {
   getItems: () => MapItem[];
-  /** Returns the zoom at which a cluster splits. */
-  getExpansionZoom: () => number;
+  /** Returns the camera at which a cluster splits, or null when zooming separates nothing. */
+  getExpansionCamera: () => Camera | null;
 }
 
 export function createClusterIndex(layer: MapLayer, items: MapItem[]) {
@@ -53,7 +54,7 @@ export function createClusterIndex(layer: MapLayer, items: MapItem[]) {
   }: ReturnType<typeof index.getClusters>[number]): IndexedPin {
     if ('item' in properties) {
       const { item } = properties;
-      return { ...createItemPin(item), getItems: () => [item], getExpansionZoom: () => Infinity };
+      return { ...createItemPin(item), getItems: () => [item], getExpansionCamera: () => null };
     }
     const { kind, cluster_id: clusterId, point_count: itemCount } = properties;
     const [lon = 0, lat = 0] = geometry.coordinates;
@@ -67,7 +68,10 @@ export function createClusterIndex(layer: MapLayer, items: MapItem[]) {
       isPending: false,
       label: getClusterLabel(layer, itemCount),
       getItems: () => getClusterItems(clusterId),
-      getExpansionZoom: () => index.getClusterExpansionZoom(clusterId),
+      getExpansionCamera: () => {
+        const zoom = index.getClusterExpansionZoom(clusterId);
+        return zoom > MAX_CLUSTER_ZOOM ? null : { lat, lon, zoom };
+      },
     };
   }
 
@@ -79,9 +83,10 @@ export function createClusterIndex(layer: MapLayer, items: MapItem[]) {
       clusterZoom -= 1;
       features = index.getClusters([west, south, east, north], clusterZoom);
     }
-    // Reordered markers can disappear on iOS, so the order depends on the id alone.
-    return features.map(createPin).sort((first, second) => (first.id < second.id ? -1 : 1));
+    return features.map(createPin);
   }
 
   return { getPins };
 }
+
+export type ClusterIndex = ReturnType<typeof createClusterIndex>;

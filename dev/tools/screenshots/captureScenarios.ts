@@ -50,6 +50,8 @@ export async function captureScenarios(previewUrl: string, nameFilters: string[]
         colorScheme,
         baseURL: previewUrl,
         deviceScaleFactor: 2,
+        // Keeps a screenshot from catching a sheet halfway on a busy machine.
+        reducedMotion: 'reduce',
         timezoneId: 'America/Denver',
       });
       const cdpSession = await page.context().newCDPSession(page);

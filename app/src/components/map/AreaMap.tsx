@@ -1,6 +1,6 @@
 import type { Coordinates } from '@waft/core';
 import { impactAsync } from 'expo-haptics';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
@@ -10,11 +10,11 @@ import { useAreaData } from '@/hooks/useAreaData';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { useStores } from '@/hooks/useRuntime';
 import { useStartReport } from '@/hooks/useStartReport';
-import { getPinBounds, MIN_LOADING_ZOOM } from '@/utils/camera';
-import { MAX_CLUSTER_ZOOM, type IndexedPin } from '@/utils/createClusterIndex';
+import { MIN_LOADING_ZOOM } from '@/utils/camera';
+import type { IndexedPin } from '@/utils/createClusterIndex';
 import { AreaOverlay } from './AreaOverlay';
 import { DETAIL_SHEET_HEIGHT_RATIO, MAP_HEADER_HEIGHT, TAB_BAR_HEIGHT } from './mapLayout';
-import { PinLayer } from './PinLayer';
+import { MapPins } from './MapPins';
 import { SelectionMarker } from './SelectionMarker';
 import { ThemedMapSurface } from './ThemedMapSurface';
 
@@ -44,16 +44,13 @@ export function AreaMap({ paddingBottom, onZoomedOutChange }: AreaMapProps) {
   const isZoomedOut = camera.zoom < MIN_LOADING_ZOOM;
   useEffect(() => onZoomedOutChange(isZoomedOut), [isZoomedOut, onZoomedOutChange]);
 
-  const bounds = useMemo(() => getPinBounds(camera, { width, height }), [camera, width, height]);
-
   const handlePinPress = useLatestCallback((pin: IndexedPin) => {
-    const expansionZoom = pin.getExpansionZoom();
-    if (expansionZoom > MAX_CLUSTER_ZOOM) return stores.map.selectItems(pin.getItems());
+    const expansionCamera = pin.getExpansionCamera();
+    if (!expansionCamera) return stores.map.selectItems(pin.getItems());
     stores.map.clearSelection();
     moveWithoutReload({
-      lat: pin.lat,
-      lon: pin.lon,
-      zoom: Math.max(expansionZoom, camera.zoom + 1),
+      ...expansionCamera,
+      zoom: Math.max(expansionCamera.zoom, camera.zoom + 1),
     });
   });
 
@@ -63,7 +60,6 @@ export function AreaMap({ paddingBottom, onZoomedOutChange }: AreaMapProps) {
     startReport({ placedCoordinates });
   }
 
-  const layerProps = { bounds, zoom: camera.zoom, onPinPress: handlePinPress };
   return (
     <ThemedMapSurface
       {...surfaceProps}
@@ -76,9 +72,15 @@ export function AreaMap({ paddingBottom, onZoomedOutChange }: AreaMapProps) {
       onLongPress={handleLongPress}
     >
       {area && !isOutsideCoverage && <AreaOverlay {...area} />}
-      <PinLayer layer="site" items={sites.items} {...layerProps} />
-      <PinLayer layer="facility" items={facilities.items} {...layerProps} />
-      <PinLayer layer="report" items={reports.items} {...layerProps} />
+      <MapPins
+        reports={reports.items}
+        facilities={facilities.items}
+        sites={sites.items}
+        camera={camera}
+        width={width}
+        height={height}
+        onPinPress={handlePinPress}
+      />
       {selectedItem && <SelectionMarker key={selectedItem.id} item={selectedItem} />}
     </ThemedMapSurface>
   );

@@ -16,9 +16,10 @@ interface PinMarkerProps {
   onPress: (pinId: string) => void;
 }
 
-/** `pin.id` encodes the pin's appearance, so a pin that is equal by id needs no render. */
-function arePropsEqual(previous: PinMarkerProps, next: PinMarkerProps): boolean {
-  return previous.pin.id === next.pin.id && previous.onPress === next.onPress;
+/** `pin.id` encodes the pin's appearance, so only its position can differ. */
+function arePropsEqual(previous: PinMarkerProps, { pin, onPress }: PinMarkerProps): boolean {
+  const { id, lat, lon } = previous.pin;
+  return id === pin.id && lat === pin.lat && lon === pin.lon && previous.onPress === onPress;
 }
 
 export const PinMarker = memo(function PinMarker({ pin, onPress }: PinMarkerProps) {

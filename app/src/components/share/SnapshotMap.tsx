@@ -1,9 +1,9 @@
 import { SECOND_MS, type Area } from '@waft/core';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { PinLayer } from '@/components/map/PinLayer';
+import { MapPins } from '@/components/map/MapPins';
 import { ThemedMapSurface } from '@/components/map/ThemedMapSurface';
 import type { MapSurfaceHandle } from '@/dependencies/MapComponents';
-import { getRadiusCamera, getPinBounds, type Size } from '@/utils/camera';
+import { getRadiusCamera, type Size } from '@/utils/camera';
 import type { FacilityItem, ReportItem } from '@/utils/mapItem';
 
 /** Markers are rasterized some time after the tiles load, and no event reports it. */
@@ -39,7 +39,6 @@ export function SnapshotMap({
     () => getRadiusCamera(area, area.radiusMiles, size.height - 2 * EDGE_MARGIN),
     [area, size.height],
   );
-  const layerProps = { bounds: getPinBounds(camera, size), zoom: camera.zoom };
 
   const reportTimeout = useEffectEvent(onError);
   useEffect(() => {
@@ -64,8 +63,7 @@ export function SnapshotMap({
       isInteractive={false}
       onTilesLoaded={() => setAreTilesLoaded(true)}
     >
-      <PinLayer layer="facility" items={facilities} {...layerProps} />
-      <PinLayer layer="report" items={ownReports} {...layerProps} />
+      <MapPins reports={ownReports} facilities={facilities} camera={camera} {...size} />
     </ThemedMapSurface>
   );
 }

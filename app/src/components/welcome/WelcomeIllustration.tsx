@@ -7,11 +7,11 @@ import { useTheme } from '@/hooks/useTheme';
 const PIN_STAGGER_MS = 90;
 
 const PINS = [
-  { kind: 'pleasant', size: 80, left: '22%', top: '34%' },
-  { kind: 'unpleasant', size: 64, left: '56%', top: '24%' },
-  { kind: 'brewery_distillery', size: 44, left: '54%', top: '62%' },
-  { kind: 'wastewater', size: 36, left: '80%', top: '52%' },
-  { kind: 'food_processing', size: 34, left: '8%', top: '66%' },
+  { kind: 'pleasant', size: 80, left: '18%', top: '34%' },
+  { kind: 'unpleasant', size: 64, left: '60%', top: '24%' },
+  { kind: 'brewery_distillery', size: 44, left: '46%', top: '62%' },
+  { kind: 'wastewater', size: 36, left: '83%', top: '52%' },
+  { kind: 'food_processing', size: 34, left: '5%', top: '66%' },
 ] as const;
 
 const STREETS =

@@ -1,0 +1,35 @@
+import { getDistanceMiles } from '@waft/core';
+import { buildFacility, buildReportItem, CENTER } from '../../test/support/factories';
+import { getRadiusCamera } from './camera';
+import { createClusterIndex } from './createClusterIndex';
+import { layOutPins } from './layOutPins';
+
+const VIEW_SIZE = { width: 420, height: 420 };
+/** One mile is 42 pt. */
+const CAMERA = getRadiusCamera(CENTER, 5, VIEW_SIZE.width);
+
+function getReportPinShiftMiles({ reportCount, facilityMilesEast }) {
+  const reports = Array.from({ length: reportCount }, () => buildReportItem());
+  const facility = { ...buildFacility({ milesEast: facilityMilesEast }), layer: 'facility' };
+  const pins = layOutPins(
+    [createClusterIndex('report', reports), createClusterIndex('facility', [facility])],
+    CAMERA,
+    VIEW_SIZE,
+  );
+  return getDistanceMiles(
+    CENTER,
+    pins.find((pin) => pin.layer === 'report'),
+  );
+}
+
+test('a cluster moves off a pin of another layer', () => {
+  expect(getReportPinShiftMiles({ reportCount: 2, facilityMilesEast: 0 })).toBeGreaterThan(0.9);
+});
+
+test('a cluster that overlaps nothing stays at its centroid', () => {
+  expect(getReportPinShiftMiles({ reportCount: 2, facilityMilesEast: 1.2 })).toBeCloseTo(0);
+});
+
+test('the pin of a single item never moves', () => {
+  expect(getReportPinShiftMiles({ reportCount: 1, facilityMilesEast: 0 })).toBe(0);
+});
