@@ -1,9 +1,12 @@
-import { COVERAGE_MESSAGE, DAILY_REPORT_LIMIT_MESSAGE } from '@waft/core';
+import { COVERAGE_MESSAGE, DAILY_REPORT_LIMIT, DAILY_REPORT_LIMIT_MESSAGE } from '@waft/core';
 import type { SendFailure } from '@/stores/outbox.store';
 
 export const SAVE_FAILED_MESSAGE = 'Couldn’t save on this phone. Free up some space and try again.';
 export const RESET_UNFINISHED_MESSAGE = 'Your token reset isn’t finished. Finish it in Settings.';
 export const EMERGENCY_MESSAGE = 'Smell gas or feel unwell? Leave and call 911.';
+export const DAILY_LIMIT_HINT = `You can share ${DAILY_REPORT_LIMIT} reports in any 24 hours.`;
+export const NO_REPORTS_CAVEAT = 'No reports doesn’t mean there’s no smell.';
+export const NO_FACILITIES_CAVEAT = 'Small farms and shops are often missing from public records.';
 export const SEARCH_PLACEHOLDER = 'City, address or ZIP';
 export const REPORTS_OFF_MESSAGE = 'Smell reports are turned off';
 

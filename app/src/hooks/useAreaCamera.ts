@@ -57,22 +57,20 @@ export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
     moveCamera(target);
   });
 
-  const showTarget = useEffectEvent(({ lat, lon, framing }: CameraTarget) => {
-    const areaCamera = getAreaCamera({ lat, lon });
-    if (framing === 'radius') return moveWithoutReload(areaCamera);
-    if (framing === 'street')
-      return moveWithoutReload({ lat, lon, zoom: Math.max(camera.zoom, STREET_ZOOM) });
+  const showTarget = useEffectEvent(({ lat, lon, zoom, isSelection }: CameraTarget) => {
+    const zooms = {
+      radius: getAreaCamera({ lat, lon }).zoom,
+      street: Math.max(camera.zoom, STREET_ZOOM),
+      current: camera.zoom,
+    };
     moveWithoutReload(
-      shiftCameraSouth(
-        { lat, lon, zoom: Math.max(camera.zoom, areaCamera.zoom - 1) },
-        selectionOffset,
-      ),
+      shiftCameraSouth({ lat, lon, zoom: zooms[zoom] }, isSelection ? selectionOffset : 0),
     );
   });
 
   useEffect(() => {
     const { center } = stores.map.getState();
-    if (center) showTarget({ ...center, framing: 'radius' });
+    if (center) showTarget({ ...center, zoom: 'radius' });
   }, [radiusMiles, stores]);
 
   useEffect(() => {

@@ -31,8 +31,7 @@ export function useMyLocation() {
 
   function showPosition(coordinates: Coordinates): void {
     const isInCachedArea = isShowingCache && isInArea(coordinates, area);
-    if (isInCachedArea)
-      stores.map.setState({ cameraTarget: { ...coordinates, framing: 'street' } });
+    if (isInCachedArea) stores.map.setState({ cameraTarget: { ...coordinates, zoom: 'street' } });
     else stores.map.showArea(createUnlabeledCenter(coordinates));
   }
 

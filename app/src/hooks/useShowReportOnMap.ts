@@ -21,7 +21,7 @@ export function useShowReportOnMap() {
     if (!settings.showReports) changeSettings(() => ({ showReports: true }));
     map.setState({
       center: isInArea(coordinates, area) ? center : createUnlabeledCenter(coordinates),
-      cameraTarget: { ...coordinates, framing: 'street' },
+      cameraTarget: { ...coordinates, zoom: 'street' },
       selectedItems: [],
       nearbySheetIndex: PEEK_INDEX,
       reportFilter: DEFAULT_REPORT_FILTER,

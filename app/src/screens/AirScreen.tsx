@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { AirQualityCard } from '@/components/air/AirQualityCard';
 import { ReportChartsCard } from '@/components/air/ReportChartsCard';
 import { WindCard } from '@/components/air/WindCard';
+import { WindHistoryCard } from '@/components/air/WindHistoryCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -29,8 +30,9 @@ export function AirScreen() {
               message={formatOfflineMessage(loadedAtMs, nowMs)}
             />
           )}
-          <WindCard layer={wind} center={area} />
+          <WindCard layer={wind} />
           <AirQualityCard layer={airQuality} />
+          {wind.status !== 'none_nearby' && <WindHistoryCard center={area} />}
           <ReportChartsCard radiusMiles={area.radiusMiles} />
         </ScrollView>
       ) : (

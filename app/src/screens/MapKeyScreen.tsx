@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { FACILITY_CATEGORY_CONTENT, SITE_TYPE_CONTENT } from '@/content/mapLabels';
+import { PENDING_PIN_OPACITY } from '@/theme/colors';
 import type { PinKind } from '@/utils/pin';
 
 interface KeyRowProps {
@@ -14,11 +15,15 @@ interface KeyRowProps {
   label: string;
   description?: string;
   count?: number;
+  isPending?: boolean;
 }
 
-function KeyRow({ kind, label, description, count }: KeyRowProps) {
+function KeyRow({ kind, label, description, count, isPending }: KeyRowProps) {
   const pin = (
-    <View className="h-10 w-10 items-center justify-center">
+    <View
+      className="h-10 w-10 items-center justify-center"
+      style={{ opacity: isPending ? PENDING_PIN_OPACITY : 1 }}
+    >
       <PinIcon kind={kind} size={34} />
       {count !== undefined && (
         <View className="absolute -inset-1.5">
@@ -35,17 +40,8 @@ export function MapKeyScreen() {
     <InfoPage title="Map key">
       <RowGroup title="Circles are smell reports">
         <KeyRow kind="pleasant" label="Pleasant smell" />
-        <KeyRow
-          kind="unpleasant"
-          label="Unpleasant smell"
-          description="A faded pin is yours, waiting to be sent."
-        />
-        <KeyRow
-          kind="mixed_reports"
-          count={4}
-          label="Several pins close together"
-          description="Tap to zoom in or list them."
-        />
+        <KeyRow kind="unpleasant" label="Unpleasant smell" />
+        <KeyRow kind="unpleasant" isPending label="Yours, waiting to be sent" />
       </RowGroup>
       <RowGroup title="Squares are facilities">
         {FACILITY_CATEGORIES.map((category) => (
@@ -55,7 +51,11 @@ export function MapKeyScreen() {
       <RowGroup title="Hexagons are contaminated sites">
         <KeyRow kind="superfund" {...SITE_TYPE_CONTENT.superfund} />
         <KeyRow kind="brownfield" {...SITE_TYPE_CONTENT.brownfield} />
-        <KeyRow kind="mixed_sites" count={3} label="Both kinds close together" />
+      </RowGroup>
+      <RowGroup title="A number means several pins: tap it">
+        <KeyRow kind="mixed_reports" count={4} label="Pleasant and unpleasant smells" />
+        <KeyRow kind="other" count={5} label="Several kinds of facility" />
+        <KeyRow kind="mixed_sites" count={3} label="Both kinds of site" />
       </RowGroup>
       <RowGroup title="Also on the map">
         <Row

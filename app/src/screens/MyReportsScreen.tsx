@@ -36,7 +36,7 @@ export function MyReportsScreen() {
 
   function openReport(report: OwnReport) {
     showReportOnMap(report);
-    stores.map.selectItems([createReportItem(report, OWN_CONTRIBUTOR_ID)]);
+    stores.map.selectItems([createReportItem(report, OWN_CONTRIBUTOR_ID)], 'street');
   }
 
   function renderRow({ item: row }: { item: DiaryRow }) {

@@ -1,3 +1,4 @@
+import { DAILY_REPORT_LIMIT_MESSAGE } from '@waft/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,7 +19,8 @@ import { CloseButton } from '@/components/ui/CloseButton';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { EMERGENCY_MESSAGE } from '@/content/messages';
+import { Text } from '@/components/ui/Text';
+import { DAILY_LIMIT_HINT, EMERGENCY_MESSAGE } from '@/content/messages';
 import { useReportLocation } from '@/hooks/useReportLocation';
 import { useStores } from '@/hooks/useRuntime';
 import { useShowReportOnMap } from '@/hooks/useShowReportOnMap';
@@ -109,6 +111,11 @@ export function NewReportScreen() {
         </ScrollView>
         <BottomBar>
           {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+          {errorMessage === DAILY_REPORT_LIMIT_MESSAGE && (
+            <Text size="sm" color="secondary" className="text-center">
+              {DAILY_LIMIT_HINT}
+            </Text>
+          )}
           <Button label="Submit report" isBusy={isSubmitting} onPress={submit} />
         </BottomBar>
       </KeyboardAvoidingView>

@@ -8,12 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { WelcomeIllustration } from '@/components/welcome/WelcomeIllustration';
 import { DISCLAIMERS } from '@/content/disclaimers';
 import { EMERGENCY_MESSAGE } from '@/content/messages';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { useSettings } from '@/hooks/useSettings';
 
 export function WelcomeScreen() {
   const { changeSettings } = useSettings();
   const { requestPermission } = useLocationPermission();
+  const isShortWindow = useIsShortWindow();
   const permissionMutation = useMutation({
     mutationFn: requestPermission,
     // The map works without location, so every outcome continues.
@@ -24,16 +26,18 @@ export function WelcomeScreen() {
     <View className="flex-1 bg-background">
       <ScrollView bounces={false} contentContainerClassName="grow">
         <WelcomeIllustration />
-        <View className="px-6 pb-4">
+        <View className={isShortWindow ? 'px-4' : 'px-6 pb-4'}>
           <Text size="sm" weight="bold" color="link" className="uppercase tracking-[1.5px]">
             Waft
           </Text>
           <Text role="heading" size="2xl" weight="bold" className="py-1">
             What’s that smell?
           </Text>
-          <Text color="secondary" className="pb-3">
-            See what’s nearby, which way the wind blows and what neighbors notice.
-          </Text>
+          {!isShortWindow && (
+            <Text color="secondary" className="pb-3">
+              See what’s nearby, which way the wind blows and what neighbors notice.
+            </Text>
+          )}
           {DISCLAIMERS.map(({ icon, title, summary }) => (
             <Row key={title} leading={<IconTile icon={icon} />} title={title} subtitle={summary} />
           ))}

@@ -13,9 +13,11 @@ export const areaCenterSchema = coordinatesSchema.extend({
 
 export type AreaCenter = z.infer<typeof areaCenterSchema>;
 
-/** Each new object is one command to the map: fit the radius, zoom in, or clear a detail sheet. */
+/** Each new object is one command to the map. */
 export interface CameraTarget extends Coordinates {
-  framing: 'radius' | 'street' | 'selection';
+  zoom: 'radius' | 'street' | 'current';
+  /** Positions the target above the detail sheet instead of at the center. */
+  isSelection?: boolean;
 }
 
 /** The snap index at which the nearby sheet shows only its summary. */
@@ -42,29 +44,31 @@ export function createPlaceCenter(place: Place): AreaCenter {
 export function createMapStore(initialCenter: AreaCenter | null) {
   const store = createStore<MapState>(() => ({
     center: initialCenter,
-    cameraTarget: initialCenter && { ...initialCenter, framing: 'radius' },
+    cameraTarget: initialCenter && { ...initialCenter, zoom: 'radius' },
     selectedItems: [],
     nearbySheetIndex: PEEK_INDEX,
     reportFilter: DEFAULT_REPORT_FILTER,
   }));
+
+  function selectItems(selectedItems: MapItem[], zoom: CameraTarget['zoom']) {
+    const [item] = selectedItems;
+    if (!item) return;
+    store.setState({
+      selectedItems,
+      cameraTarget: { lat: item.lat, lon: item.lon, zoom, isSelection: true },
+    });
+  }
 
   return {
     ...store,
     showArea: (center: AreaCenter) =>
       store.setState({
         center,
-        cameraTarget: { ...center, framing: 'radius' },
+        cameraTarget: { ...center, zoom: 'radius' },
         selectedItems: [],
         nearbySheetIndex: PEEK_INDEX,
       }),
-    selectItems: (selectedItems: MapItem[]) => {
-      const [item] = selectedItems;
-      if (item)
-        store.setState({
-          selectedItems,
-          cameraTarget: { lat: item.lat, lon: item.lon, framing: 'selection' },
-        });
-    },
+    selectItems,
     clearSelection: () => store.setState({ selectedItems: [] }),
     changeReportFilter: (changes: Partial<ReportFilter>) =>
       store.setState(({ reportFilter }) => ({ reportFilter: { ...reportFilter, ...changes } })),

@@ -69,8 +69,10 @@ export const PIN_COLORS = {
   outline: '#FFFFFF',
   ring: '#8A94A6',
   badge: '#111827',
-  selectionHalo: '#10B98147',
+  selectionHalo: '#A7F3D0F0',
 };
+
+export const PENDING_PIN_OPACITY = 0.6;
 
 export const FACILITY_COLORS = {
   wastewater: '#0369A1',

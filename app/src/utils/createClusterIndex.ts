@@ -11,9 +11,9 @@ const MAX_CLUSTER_ZOOM = 17;
 /** The pin limits leave room under 150 markers for the center marker and the selected pin. */
 const LAYER_OPTIONS: Record<MapLayer, { radius: number; maxPinCount: number; mixedKind: PinKind }> =
   {
-    report: { radius: 68, maxPinCount: 60, mixedKind: 'mixed_reports' },
-    facility: { radius: 52, maxPinCount: 55, mixedKind: 'other' },
-    site: { radius: 84, maxPinCount: 30, mixedKind: 'mixed_sites' },
+    report: { radius: 76, maxPinCount: 60, mixedKind: 'mixed_reports' },
+    facility: { radius: 60, maxPinCount: 55, mixedKind: 'other' },
+    site: { radius: 110, maxPinCount: 30, mixedKind: 'mixed_sites' },
   };
 
 export interface IndexedPin extends Pin {

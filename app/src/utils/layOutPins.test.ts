@@ -4,8 +4,8 @@ import { getRadiusCamera } from './camera';
 import { createClusterIndex } from './createClusterIndex';
 import { layOutPins } from './layOutPins';
 
-const VIEW_SIZE = { width: 420, height: 420 };
-/** One mile is 42 pt. */
+const VIEW_SIZE = { width: 500, height: 500 };
+/** One mile is 50 pt, the spacing of pins. */
 const CAMERA = getRadiusCamera(CENTER, 5, VIEW_SIZE.width);
 
 function getReportPinShiftMiles({ reportCount, facilityMilesEast }) {

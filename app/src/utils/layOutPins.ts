@@ -3,11 +3,11 @@ import type { Camera } from '@/dependencies/MapComponents';
 import { getDegreesPerPoint, getPinBounds, type Size } from './camera';
 import type { ClusterIndex, IndexedPin } from './createClusterIndex';
 
-/** In pt, between the centers of two pins that do not overlap. */
-const PIN_SPACING = 42;
+/** In pt, between the centers of two pins that do not overlap, count badges included. */
+const PIN_SPACING = 50;
 /** The layout changes only at multiples of this zoom, so that a pan does not move a cluster. */
 const ZOOM_STEP = 0.25;
-const SHIFT_DISTANCES = [14, 28, 42];
+const SHIFT_DISTANCES = [17, 34, 51];
 const SHIFT_ANGLES = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
 
 interface Point {

@@ -30,7 +30,7 @@ function countIntoBins(
 export function countReportsByDay(reports: ReportItem[], nowMs: number): HistogramBin[] {
   const days = eachDayOfInterval({ start: nowMs - REPORT_WINDOW_MS, end: nowMs });
   const labels = days.map((day) => ({
-    label: format(day, 'EEEE, MMM d'),
+    label: isSameDay(day, nowMs) ? 'Today' : format(day, 'EEEE, MMM d'),
     axisLabel: isSameDay(day, nowMs) ? 'Today' : format(day, 'EEE'),
   }));
   return countIntoBins(reports, labels, (observedAtMs) =>

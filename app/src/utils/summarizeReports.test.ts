@@ -21,6 +21,6 @@ test('gives the total of the range when the headline covers only the past 3 h', 
   const reports = [buildReportItem(), buildReportItem({ ageHours: 30 })];
 
   expect(summarizeReports(reports, DEFAULT_REPORT_FILTER, Date.now()).rangeTotal).toBe(
-    '2 in 7 days',
+    '2 reports in 7 days',
   );
 });

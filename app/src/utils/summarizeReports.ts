@@ -1,6 +1,6 @@
 import { SMELL_TYPES } from '@waft/core';
 import { SMELL_TYPE_CONTENT } from '@/content/smellTypes';
-import { formatCount, formatNumber } from './formatNumber';
+import { formatCount } from './formatNumber';
 import type { ReportItem } from './mapItem';
 import { countReportsInRange, RECENT_RANGE, type ReportFilter } from './reportFilter';
 
@@ -46,6 +46,6 @@ export function summarizeReports(
   }
   return {
     headline: formatHeadline(reports.slice(0, recentCount), { ...filter, timeRange: RECENT_RANGE }),
-    rangeTotal: `${formatNumber(reports.length)} in ${filter.timeRange.label}`,
+    rangeTotal: `${formatCount(reports.length, 'report')} in ${filter.timeRange.label}`,
   };
 }

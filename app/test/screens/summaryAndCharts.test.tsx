@@ -55,7 +55,7 @@ test('the time range is 7 days at each launch', async () => {
 });
 
 test.each([
-  'Reports by day. Thursday, Jan 7: 0 unpleasant, 1 pleasant; Saturday, Jan 9: 3 unpleasant, 0 pleasant',
+  'Reports by day. Thursday, Jan 7: 0 unpleasant, 1 pleasant; Today: 3 unpleasant, 0 pleasant',
   'Reports by hour of day. 10 AM: 1 unpleasant, 0 pleasant; 11 AM: 2 unpleasant, 0 pleasant; 12 PM: 0 unpleasant, 1 pleasant',
 ])('the Air tab has a chart with the text alternative "%s"', async (expectedLabel) => {
   await installWithReports();

@@ -3,6 +3,7 @@ import type { CallableName, Coordinates, RefusalReason, ResponseOf } from '@waft
 import type { Page } from 'playwright-core';
 
 const ANIMATION_SETTLE_MS = 900;
+const MAX_SCROLL_COUNT = 10;
 const ACTION_TIMEOUT_MS = 20_000;
 /** Chromium's own line for a request that a scenario fails, and a library's browser-only notice. */
 const IGNORED_CONSOLE_PATTERN = /^Failed to load resource|could not find scrollable ref/;
@@ -39,6 +40,14 @@ export class PreviewDriver {
     await this.captureScreenshot(name);
   }
 
+  async saveDownload(buttonName: string, fileName: string): Promise<void> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressControl(buttonName),
+    ]);
+    await download.saveAs(path.join(this.outputDirectory, fileName));
+  }
+
   async waitUntilLoaded(): Promise<void> {
     await this.page.getByRole('progressbar').first().waitFor({ state: 'detached' });
   }
@@ -50,6 +59,20 @@ export class PreviewDriver {
   /** Presses the last match, which belongs to the topmost screen or sheet. */
   async pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
     await this.page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  /** Scrolls the nearby list, which mounts only the rows near its viewport, to a matching row. */
+  async pressListRow(name: RegExp): Promise<void> {
+    const row = this.page.getByRole('button', { name }).first();
+    for (
+      let scrollCount = 0;
+      scrollCount < MAX_SCROLL_COUNT && !(await row.isVisible());
+      scrollCount++
+    ) {
+      await this.scrollToText(/ · [\d.]+ mi /);
+      await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    }
+    await row.click();
   }
 
   async scrollToText(text: string | RegExp): Promise<void> {

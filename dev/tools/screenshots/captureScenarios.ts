@@ -1,6 +1,7 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
 import { resolveRepositoryPath } from '../resolveRepositoryPath';
+import { DIARY_SCENARIOS } from './diaryScenarios';
 import { MAP_SCENARIOS } from './mapScenarios';
 import { PreviewDriver } from './PreviewDriver';
 import { REPORT_SCENARIOS } from './reportScenarios';
@@ -29,7 +30,7 @@ const VARIANTS = PHONES.flatMap((phone) =>
 );
 
 /** The report scenarios run last, because the reports that they submit stay on the map. */
-const SCENARIOS = { ...MAP_SCENARIOS, ...STATE_SCENARIOS, ...REPORT_SCENARIOS };
+const SCENARIOS = { ...MAP_SCENARIOS, ...STATE_SCENARIOS, ...DIARY_SCENARIOS, ...REPORT_SCENARIOS };
 
 /**
  * Runs each scenario whose `variant/scenario` name contains every entry of `nameFilters`.

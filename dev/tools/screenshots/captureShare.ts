@@ -6,5 +6,6 @@ export async function captureShare(driver: PreviewDriver, name: string): Promise
   await driver.captureLoaded(name);
   await driver.scrollToText(/The image leaves out/);
   await driver.captureScreenshot(`${name}-bottom`);
+  await driver.saveDownload('Share image', `${name}-exported.png`);
   await driver.pressControl('Close');
 }

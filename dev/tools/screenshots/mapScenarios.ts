@@ -47,6 +47,8 @@ export const MAP_SCENARIOS: Scenarios = {
     await driver.captureLoaded('air');
     await driver.scrollToText(/do not measure odor/);
     await driver.captureScreenshot('air-pollutants');
+    await driver.scrollToText(/hourly readings/);
+    await driver.captureScreenshot('air-wind-rose');
     await driver.scrollToText(/^Unverified reports/);
     await driver.captureScreenshot('air-charts');
     await driver.pressControl('Map', 'tab');
@@ -69,13 +71,32 @@ export const MAP_SCENARIOS: Scenarios = {
     await driver.captureScreenshot('nearby-reports');
     await driver.pressControl(/^Facilities/, 'tab');
     await driver.captureScreenshot('nearby-facilities');
-    await driver.pressControl(/Refinery · /);
+    await driver.pressListRow(/Refinery · /);
     await driver.captureScreenshot('detail-facility');
     await driver.pressControl('Close');
     await driver.pressControl(/^Sites/, 'tab');
     await driver.captureScreenshot('nearby-sites');
-    await driver.pressControl(/Superfund site · /);
+    await driver.pressListRow(/Superfund site · /);
     await driver.captureScreenshot('detail-site');
+    await driver.pressControl('Close');
+    await driver.pressListRow(/Brownfield · /);
+    await driver.captureScreenshot('detail-brownfield');
+  },
+
+  filtered: async (driver) => {
+    await driver.openMap();
+    await driver.searchPlace('80216');
+    await driver.pressControl('Filters');
+    await driver.pressControl(/^Contaminated sites/, 'switch');
+    await driver.pressControl('Clear all');
+    await driver.captureScreenshot('filters-cleared');
+    await driver.pressControl('Done');
+    await driver.toggleNearbySheet();
+    await driver.pressControl('24 h', 'radio');
+    await driver.pressControl('Pleasant', 'checkbox');
+    await driver.captureScreenshot('nearby-reports-filtered');
+    await driver.pressControl('Facilities', 'tab');
+    await driver.captureScreenshot('nearby-facilities-filtered');
   },
 
   moderation: async (driver) => {
@@ -110,6 +131,9 @@ export const MAP_SCENARIOS: Scenarios = {
       await driver.captureScreenshot(`settings-${title.toLowerCase().replace(' ', '-')}`);
       await driver.pressControl('Back');
     }
+    await driver.pressControl('Map key');
+    await driver.scrollToText('Wind arrow');
+    await driver.captureScreenshot('settings-map-key-bottom');
   },
 
   // Dense only with RECORDINGS_DIRECTORY and REPORTS_DIRECTORY set.

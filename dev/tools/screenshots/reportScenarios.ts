@@ -12,6 +12,24 @@ async function waitForToastToClose(driver: PreviewDriver) {
 }
 
 export const REPORT_SCENARIOS: Scenarios = {
+  'offline-first-report': async (driver) => {
+    await driver.openApp(DENVER);
+    await driver.setOffline(true);
+    await driver.pressControl('Continue');
+    await driver.captureScreenshot('map-offline-no-cache');
+    await startReport(driver, 'Smoke');
+    await driver.pressControl('Submit report');
+    await driver.captureScreenshot('map-pending-pin');
+  },
+
+  'slow-submit': async (driver) => {
+    await driver.stubHang('submitReport');
+    await driver.openMap(DENVER);
+    await startReport(driver, 'Food');
+    await driver.pressControl('Submit report');
+    await driver.captureScreenshot('new-report-submitting');
+  },
+
   'place-pin': async (driver) => {
     await driver.openMap();
     await driver.pressControl('Report a smell');
@@ -29,7 +47,7 @@ export const REPORT_SCENARIOS: Scenarios = {
     await driver.captureScreenshot('new-report-emojis');
   },
 
-  diary: async (driver) => {
+  reporting: async (driver) => {
     await driver.openMap(DENVER);
     await startReport(driver, 'Coffee');
     await driver.pressControl('☕', 'checkbox');

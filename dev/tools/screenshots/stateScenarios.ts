@@ -4,7 +4,13 @@ import { buildSampleReports } from '@waft/dev-functions/src/seed/buildSampleRepo
 import { captureShare } from './captureShare';
 import type { Scenarios } from './PreviewDriver';
 
-const SOURCE_LAYER_NAMES = ['listFacilities', 'listSites', 'getWind', 'getAirQuality'] as const;
+const SOURCE_LAYER_NAMES = [
+  'listFacilities',
+  'listSites',
+  'getWind',
+  'getWindHistory',
+  'getAirQuality',
+] as const;
 const TORONTO = { lat: 43.65, lon: -79.38 };
 
 export const STATE_SCENARIOS: Scenarios = {
@@ -38,6 +44,7 @@ export const STATE_SCENARIOS: Scenarios = {
   unavailable: async (driver) => {
     for (const name of SOURCE_LAYER_NAMES)
       await driver.stubResponse(name, { status: 'unavailable', reason: 'source_failed' });
+    await driver.stubRefusal('listReports', 'unauthenticated');
     await driver.openMap(DENVER);
     await driver.captureLoaded('map-unavailable');
     await captureShare(driver, 'share-unavailable');
@@ -87,6 +94,10 @@ export const STATE_SCENARIOS: Scenarios = {
     await driver.captureLoaded('map-outside-coverage');
     await driver.pressControl('Air', 'tab');
     await driver.captureScreenshot('air-outside-coverage');
+    await driver.pressControl('Report a smell');
+    await driver.pressControl('Food', 'radio');
+    await driver.pressControl('Submit report');
+    await driver.captureLoaded('new-report-outside-coverage');
   },
 
   'one-point': async (driver) => {

@@ -12,7 +12,7 @@ import { formatAge } from '@/utils/formatTime';
 interface ReadingCardProps {
   title: string;
   /** Its age is shown beside the title. */
-  reading: Wind | AirQuality | null;
+  reading?: Wind | AirQuality | null;
 }
 
 function ReadingAge({ reading }: { reading: Wind | AirQuality }) {

@@ -3,6 +3,7 @@ import { LayerPlaceholder } from '@/components/layout/LayerPlaceholder';
 import { PinIcon } from '@/components/pins/PinIcon';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
+import { NO_REPORTS_CAVEAT } from '@/content/messages';
 import { useAreaData } from '@/hooks/useAreaData';
 import { useNow } from '@/hooks/useNow';
 import { formatNumber } from '@/utils/formatNumber';
@@ -31,7 +32,7 @@ function ReportCharts() {
       <EmptyState
         icon="bar-chart-outline"
         title="No reports shared this week"
-        message="If you smell something, tap + to add the first."
+        message={`${NO_REPORTS_CAVEAT} Tap + to add one.`}
       />
     );
   }
@@ -57,7 +58,7 @@ function ReportCharts() {
 
 export function ReportChartsCard({ radiusMiles }: { radiusMiles: number }) {
   return (
-    <ReadingCard title={`Past 7 days, within ${radiusMiles} miles`} reading={null}>
+    <ReadingCard title={`Past 7 days, within ${radiusMiles} miles`}>
       <ReportCharts />
     </ReadingCard>
   );

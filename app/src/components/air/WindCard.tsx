@@ -1,14 +1,13 @@
-import type { Coordinates, Wind } from '@waft/core';
+import type { Wind } from '@waft/core';
 import { View } from 'react-native';
 import { LayerPlaceholder } from '@/components/layout/LayerPlaceholder';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { formatWindDirection, formatWindSpeed } from '@/utils/formatConditions';
 import { formatMiles } from '@/utils/formatDistance';
 import type { LayerState } from '@/utils/layerState';
+import { NoneNearbyState } from './NoneNearbyState';
 import { ReadingCard } from './ReadingCard';
 import { WindArrow } from './WindArrow';
-import { WindHistorySection } from './WindHistorySection';
 
 function CurrentWind({ wind }: { wind: Wind }) {
   const isCalm = wind.state === 'calm';
@@ -34,26 +33,20 @@ function CurrentWind({ wind }: { wind: Wind }) {
   );
 }
 
-export function WindCard({ layer, center }: { layer: LayerState<Wind>; center: Coordinates }) {
-  if (layer.status === 'none_nearby') {
-    return (
-      <ReadingCard title="Wind now" reading={null}>
-        <EmptyState
-          icon="compass-outline"
-          title="No wind station nearby"
-          message="Try a larger town in the region."
-        />
-      </ReadingCard>
-    );
-  }
+function WindContent({ layer }: { layer: LayerState<Wind> }) {
+  if (layer.status === 'none_nearby')
+    return <NoneNearbyState icon="compass-outline" title="No wind station nearby" />;
+  return layer.data ? (
+    <CurrentWind wind={layer.data} />
+  ) : (
+    <LayerPlaceholder title="Wind" layer={layer} />
+  );
+}
+
+export function WindCard({ layer }: { layer: LayerState<Wind> }) {
   return (
-    <ReadingCard title="Wind now" reading={layer.data}>
-      {layer.data ? (
-        <CurrentWind wind={layer.data} />
-      ) : (
-        <LayerPlaceholder title="Wind" layer={layer} />
-      )}
-      {layer.data && <WindHistorySection center={center} />}
+    <ReadingCard title="Wind" reading={layer.data}>
+      <WindContent layer={layer} />
     </ReadingCard>
   );
 }

@@ -26,8 +26,8 @@ export function FlagSheet({ reportId, onClose }: { reportId: string; onClose: ()
 
   return (
     <ConfirmSheet
-      title="What’s wrong with it?"
-      message="A flag is a complaint that can take this report off the map. If you agree with it, use “I smell it too”."
+      title="Flag this report?"
+      message="A flag is a complaint. Reports that several people flag are taken off the map."
       confirmLabel="Flag this report"
       isConfirmDisabled={!selectedReason}
       onConfirm={sendFlag}

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { OwnReportStatusPill } from '@/components/diary/OwnReportStatusPill';
+import { PrivateNote } from '@/components/diary/PrivateNote';
 import { RemoveReportSheet } from '@/components/diary/RemoveReportSheet';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
 import { useOwnReportStatus } from '@/hooks/useOwnReportStatus';
@@ -38,7 +38,7 @@ export function OwnReportSheet({ report, origin }: ReportSheetProps) {
   return (
     <ReportSheet report={report} origin={origin} storedWind={ownReport.wind}>
       <StatusRow report={ownReport} />
-      {ownReport.note !== '' && <Notice icon="lock-closed-outline" message={ownReport.note} />}
+      <PrivateNote note={ownReport.note} />
       <View className="-mb-2 gap-1">
         <Button label="Report again" onPress={() => startReport(copyToDraft(report))} />
         <TextButton

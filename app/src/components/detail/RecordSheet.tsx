@@ -35,8 +35,8 @@ export function RecordSheet({
         icon={<Icon name="location-outline" color="secondary" />}
         text={record.address || 'No address on record'}
       />
-      {children}
       <Notice message={disclaimer} />
+      {children}
       <Button
         variant="outline"
         icon="open-outline"

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { SEND_FAILURE_MESSAGES } from '@/content/messages';
+import { DAILY_LIMIT_HINT, SEND_FAILURE_MESSAGES } from '@/content/messages';
 import { SMELL_TYPE_CONTENT } from '@/content/smellTypes';
 import { useNow } from '@/hooks/useNow';
 import { useOwnReportStatus } from '@/hooks/useOwnReportStatus';
@@ -15,6 +15,7 @@ import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { OwnReport } from '@/stores/ownReports.store';
 import { formatAge } from '@/utils/formatTime';
 import { OwnReportStatusPill } from './OwnReportStatusPill';
+import { PrivateNote } from './PrivateNote';
 
 interface OwnReportCardProps {
   report: OwnReport;
@@ -41,18 +42,18 @@ export function OwnReportCard({ report, onPress, onRemove }: OwnReportCardProps)
           <SmellTile report={report} size={44} />
           <View className="flex-1 gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-1">
-              <View className="flex-row items-center gap-1.5">
-                <Text weight="semibold">{SMELL_TYPE_CONTENT[report.smellType].label}</Text>
-                <StrengthDots report={report} />
-              </View>
+              <Text weight="semibold">{SMELL_TYPE_CONTENT[report.smellType].label}</Text>
               <OwnReportStatusPill status={status} />
             </View>
-            <Text size="sm" color="secondary">
-              {report.placeLabel ? `${age} · ${report.placeLabel}` : age}
-            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <StrengthDots report={report} />
+              <Text size="sm" color="secondary" className="shrink">
+                {report.placeLabel ? `${age} · ${report.placeLabel}` : age}
+              </Text>
+            </View>
           </View>
         </View>
-        {report.note !== '' && <Notice icon="lock-closed-outline" message={report.note} />}
+        <PrivateNote note={report.note} />
         {status === 'pending_removal' && (
           <Notice
             tone="warning"
@@ -62,10 +63,15 @@ export function OwnReportCard({ report, onPress, onRemove }: OwnReportCardProps)
         )}
       </SpringPressable>
       {status === 'not_sent' && (
-        <View className="-mb-2">
+        <View className="-mb-2 pl-14">
           <Text size="sm" color="error">
             {report.failure ? SEND_FAILURE_MESSAGES[report.failure] : 'Sending was interrupted.'}
           </Text>
+          {report.failure === 'daily_report_limit' && (
+            <Text size="sm" color="secondary">
+              {DAILY_LIMIT_HINT}
+            </Text>
+          )}
           <View className="flex-row flex-wrap gap-x-6">
             <TextButton
               icon="refresh"

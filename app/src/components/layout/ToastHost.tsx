@@ -52,11 +52,17 @@ export function ToastHost() {
       <Pressable
         accessible={false}
         onPress={store.hideToast}
-        className="min-h-14 flex-row items-center gap-2.5 rounded-card px-4"
+        className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-2.5 rounded-card px-4"
         style={{ backgroundColor: colors[tint], boxShadow: SHADOWS.floating }}
       >
         <Icon name={TONE_ICONS[toast.tone]} color={color} />
-        <Text role="alert" size="sm" weight="semibold" color={color} className="flex-1 py-2.5">
+        <Text
+          role="alert"
+          size="sm"
+          weight="semibold"
+          color={color}
+          className="grow basis-1/2 py-2.5"
+        >
           {toast.message}
         </Text>
         {action && (

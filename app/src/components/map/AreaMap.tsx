@@ -46,7 +46,7 @@ export function AreaMap({ paddingBottom, onZoomedOutChange }: AreaMapProps) {
 
   const handlePinPress = useLatestCallback((pin: IndexedPin) => {
     const expansionCamera = pin.getExpansionCamera();
-    if (!expansionCamera) return stores.map.selectItems(pin.getItems());
+    if (!expansionCamera) return stores.map.selectItems(pin.getItems(), 'current');
     stores.map.clearSelection();
     moveWithoutReload({
       ...expansionCamera,

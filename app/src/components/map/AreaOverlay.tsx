@@ -1,23 +1,19 @@
-import { METERS_PER_MILE, type Area } from '@waft/core';
+import type { Area } from '@waft/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useRuntime } from '@/hooks/useRuntime';
 import { PIN_COLORS } from '@/theme/colors';
 import { MARKER_Z_INDEXES } from './markerZIndexes';
+import { RadiusRing } from './RadiusRing';
 
 const CENTER_MARKER_SIZE = 16;
 
 /** The radius ring, and the marker from which distances are measured. */
 export const AreaOverlay = memo(function AreaOverlay({ lat, lon, radiusMiles }: Area) {
-  const { Circle, Marker } = useRuntime().dependencies.map;
+  const { Marker } = useRuntime().dependencies.map;
   return (
     <>
-      <Circle
-        lat={lat}
-        lon={lon}
-        radiusMeters={radiusMiles * METERS_PER_MILE}
-        strokeColor={PIN_COLORS.ring}
-      />
+      <RadiusRing lat={lat} lon={lon} radiusMiles={radiusMiles} />
       <Marker
         lat={lat}
         lon={lon}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
 import { AqiDot } from '@/components/air/AqiDot';
 import { WindArrow } from '@/components/air/WindArrow';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useAreaData } from '@/hooks/useAreaData';
 import { useNow } from '@/hooks/useNow';
 import { useRootNavigation } from '@/navigation/routes';
@@ -34,21 +34,19 @@ export function ConditionChips() {
   const { wind, airQuality } = useAreaData();
   const nowMs = useNow();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-my-2 grow-0">
-      <View className="flex-row gap-2 px-4 py-2">
-        <ConditionChip
-          layer={wind}
-          label={formatWindLayer(wind, nowMs)}
-          loadingLabel="Loading wind"
-          leading={wind.data && <WindArrow wind={wind.data} />}
-        />
-        <ConditionChip
-          layer={airQuality}
-          label={formatAirQualityLayer(airQuality, nowMs)}
-          loadingLabel="Loading air quality"
-          leading={airQuality.data && <AqiDot aqi={airQuality.data.aqi} />}
-        />
-      </View>
-    </ScrollView>
+    <ChipRow>
+      <ConditionChip
+        layer={wind}
+        label={formatWindLayer(wind, nowMs)}
+        loadingLabel="Loading wind"
+        leading={wind.data && <WindArrow wind={wind.data} />}
+      />
+      <ConditionChip
+        layer={airQuality}
+        label={formatAirQualityLayer(airQuality, nowMs)}
+        loadingLabel="Loading air quality"
+        leading={airQuality.data && <AqiDot aqi={airQuality.data.aqi} />}
+      />
+    </ChipRow>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { LAYER_TITLES } from '@/content/mapLabels';
 import { getItemLayer, useAreaData } from '@/hooks/useAreaData';
 import { MAP_LAYERS } from '@/utils/mapItem';
@@ -10,7 +10,7 @@ export function FailedLayerChips() {
   if (failedLayers.length === 0) return null;
 
   return (
-    <View pointerEvents="box-none" className="flex-row flex-wrap gap-x-2 px-4">
+    <ChipRow>
       {failedLayers.map((layer) => (
         <RetryMapChip
           key={layer}
@@ -18,6 +18,6 @@ export function FailedLayerChips() {
           onRetry={getItemLayer(areaData, layer).retry}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }

@@ -1,19 +1,25 @@
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAreaData } from '@/hooks/useAreaData';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useMyLocation } from '@/hooks/useMyLocation';
 import { useSettings } from '@/hooks/useSettings';
 import { useRootNavigation } from '@/navigation/routes';
+import { mergeClasses } from '@/utils/mergeClasses';
 
 export function MapToolbar({ bottom }: { bottom: number }) {
   const navigation = useRootNavigation();
   const { area, isOutsideCoverage } = useAreaData();
   const { settings, changeSettings } = useSettings();
   const { showMyLocation, isLocating } = useMyLocation();
+  const isShortWindow = useIsShortWindow();
   const otherMapStyle = settings.mapStyle === 'street' ? 'satellite' : 'street';
 
   return (
-    <View className="absolute right-4 mb-3 gap-2" style={{ bottom }}>
+    <View
+      className={mergeClasses('absolute right-4 mb-3 gap-2', isShortWindow && 'flex-row')}
+      style={{ bottom }}
+    >
       {area && !isOutsideCoverage && (
         <IconButton
           icon="share-outline"

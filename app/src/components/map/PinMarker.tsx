@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { CountBadge } from '@/components/pins/CountBadge';
 import { PinIcon } from '@/components/pins/PinIcon';
 import { useRuntime } from '@/hooks/useRuntime';
+import { PENDING_PIN_OPACITY } from '@/theme/colors';
 import type { Pin } from '@/utils/pin';
 import { MARKER_Z_INDEXES } from './markerZIndexes';
 
 const ITEM_MARKER_SIZE = 44;
 const CLUSTER_MARKER_SIZE = 52;
 const ICON_SIZES = { report: 34, facility: 30, site: 32 };
-const PENDING_OPACITY = 0.6;
 
 interface PinMarkerProps {
   pin: Pin;
@@ -38,7 +38,7 @@ export const PinMarker = memo(function PinMarker({ pin, onPress }: PinMarkerProp
     >
       <View
         className="items-center justify-center"
-        style={{ width: size, height: size, opacity: pin.isPending ? PENDING_OPACITY : 1 }}
+        style={{ width: size, height: size, opacity: pin.isPending ? PENDING_PIN_OPACITY : 1 }}
       >
         <PinIcon kind={pin.kind} size={ICON_SIZES[pin.layer]} />
         {isCluster && <CountBadge count={pin.itemCount} />}

@@ -17,7 +17,7 @@ export const ItemRow = memo(function ItemRow({
 }) {
   const { map } = useStores();
   const offset = formatOffset(origin, item);
-  const selectItem = () => map.selectItems([item]);
+  const selectItem = () => map.selectItems([item], 'street');
 
   if (item.layer === 'report')
     return <ReportRow report={item} offset={offset} onPress={selectItem} />;

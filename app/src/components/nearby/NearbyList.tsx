@@ -20,6 +20,8 @@ export function NearbyList({ area }: { area: Area }) {
   const [selectedLayer, setSelectedLayer] = useState<MapLayer>('report');
   const { status, items } = getItemLayer(areaData, selectedLayer);
 
+  const hasReportsToFilter = settings.showReports && areaData.weekReports.length > 0;
+
   const options = MAP_LAYERS.map((layer) => {
     const itemLayer = getItemLayer(areaData, layer);
     // A layer that is off, loading or failed shows no count, which would read as 0.
@@ -34,12 +36,18 @@ export function NearbyList({ area }: { area: Area }) {
 
   const header = (
     <View className="gap-1 pb-1">
-      <SegmentedControl
-        options={options}
-        selectedValue={selectedLayer}
-        onSelect={setSelectedLayer}
-      />
-      {selectedLayer === 'report' && settings.showReports && <ReportFilterChips />}
+      <View className="z-10">
+        <SegmentedControl
+          options={options}
+          selectedValue={selectedLayer}
+          onSelect={setSelectedLayer}
+        />
+      </View>
+      {selectedLayer === 'report' && hasReportsToFilter && (
+        <View className="-mx-4">
+          <ReportFilterChips />
+        </View>
+      )}
       {selectedLayer === 'report' && areaData.areReportsTruncated && (
         <Notice message={`Showing the newest ${formatCount(MAX_LISTED_REPORT_COUNT, 'report')}.`} />
       )}

@@ -2,7 +2,11 @@ import { RADIUS_MILES_OPTIONS } from '@waft/core';
 import { LayerPlaceholder } from '@/components/layout/LayerPlaceholder';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LAYER_TITLES } from '@/content/mapLabels';
-import { formatNoFacilitiesMessage } from '@/content/messages';
+import {
+  formatNoFacilitiesMessage,
+  NO_FACILITIES_CAVEAT,
+  NO_REPORTS_CAVEAT,
+} from '@/content/messages';
 import { getItemLayer, useAreaData } from '@/hooks/useAreaData';
 import { useChangeRadius } from '@/hooks/useChangeRadius';
 import { useStores } from '@/hooks/useRuntime';
@@ -68,7 +72,7 @@ export function NearbyListPlaceholder({ layer }: { layer: MapLayer }) {
         <EmptyState
           icon="chatbubbles-outline"
           title="Be the first to report here"
-          message="No reports doesn’t mean there’s no smell."
+          message={NO_REPORTS_CAVEAT}
           action={{ label: 'Add a report', onPress: () => startReport() }}
         />
       );
@@ -77,7 +81,7 @@ export function NearbyListPlaceholder({ layer }: { layer: MapLayer }) {
         <EmptyState
           icon="business-outline"
           title={formatNoFacilitiesMessage(settings.radiusMiles)}
-          message="Small farms and shops are often missing from public records."
+          message={NO_FACILITIES_CAVEAT}
           action={widenAction}
         />
       );

@@ -16,7 +16,7 @@ function summarizeFacilities(
   if (facilities.status === 'loading') return 'Loading facilities…';
   if (facilities.status !== 'ready') return 'Facilities unavailable';
   if (unfilteredFacilityCount === 0) return formatNoFacilitiesMessage(radiusMiles);
-  const total = `${formatCount(unfilteredFacilityCount, 'facility', 'facilities')} within ${radiusMiles} miles`;
+  const total = `${formatCount(unfilteredFacilityCount, 'facility', 'facilities')} within ${radiusMiles} mi`;
   return facilities.items.length < unfilteredFacilityCount
     ? `${facilities.items.length} of ${total}`
     : total;

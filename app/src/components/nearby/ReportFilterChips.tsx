@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { useStores } from '@/hooks/useRuntime';
 import { formatPleasantness } from '@/content/smellTypes';
 import { TIME_RANGES } from '@/utils/reportFilter';
@@ -10,7 +11,7 @@ export function ReportFilterChips() {
   const filter = useStore(map, (state) => state.reportFilter);
 
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2">
+    <ChipRow>
       <View role="radiogroup" aria-label="Time range" className="flex-row gap-1">
         {TIME_RANGES.map((timeRange) => (
           <Chip
@@ -22,7 +23,7 @@ export function ReportFilterChips() {
           />
         ))}
       </View>
-      <View className="shrink flex-row flex-wrap gap-x-1">
+      <View className="flex-row gap-1">
         {[true, false].map((pleasant) => (
           <Chip
             key={formatPleasantness(pleasant)}
@@ -35,6 +36,6 @@ export function ReportFilterChips() {
           />
         ))}
       </View>
-    </View>
+    </ChipRow>
   );
 }

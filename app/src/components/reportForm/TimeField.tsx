@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableRow } from '@/components/ui/PressableRow';
 import { StepSlider } from '@/components/ui/StepSlider';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatClockTime, formatMinutesAgo } from '@/utils/formatTime';
 import { MAX_MINUTES_AGO, TIME_STEP_MINUTES } from '@/utils/reportDraft';
@@ -37,7 +38,7 @@ export function TimeField({
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View className="-mx-1.5 flex-row items-center">
+        <View className="-mx-1.5 flex-row">
           <IconButton
             variant="subtle"
             icon="remove"
@@ -55,6 +56,14 @@ export function TimeField({
               step={TIME_STEP_MINUTES}
               onChange={(value) => onChange(MAX_MINUTES_AGO - value)}
             />
+            <View aria-hidden className="-mt-2 flex-row justify-between pb-1">
+              <Text size="xs" color="secondary">
+                24 h ago
+              </Text>
+              <Text size="xs" color="secondary">
+                Now
+              </Text>
+            </View>
           </View>
           <IconButton
             variant="subtle"

@@ -8,7 +8,7 @@ import { SmellTile } from '@/components/report/SmellTile';
 import { StrengthDots } from '@/components/report/StrengthDots';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { formatNoFacilitiesMessage } from '@/content/messages';
+import { formatNoFacilitiesMessage, NO_FACILITIES_CAVEAT } from '@/content/messages';
 import { formatReportTitle } from '@/content/smellTypes';
 import { useAreaData } from '@/hooks/useAreaData';
 import { useNow } from '@/hooks/useNow';
@@ -32,7 +32,7 @@ export function ShareDetails({ area, ownReports }: { area: Area; ownReports: Rep
   const noFacilitiesMessage =
     unfilteredFacilityCount > 0
       ? 'None in the chosen categories'
-      : formatNoFacilitiesMessage(area.radiusMiles);
+      : `${formatNoFacilitiesMessage(area.radiusMiles)}. ${NO_FACILITIES_CAVEAT}`;
   const isFiltered = areFacilitiesReady && facilities.items.length < unfilteredFacilityCount;
 
   return (
@@ -56,7 +56,7 @@ export function ShareDetails({ area, ownReports }: { area: Area; ownReports: Rep
         </View>
       </View>
       <ShareList
-        title={isFiltered ? 'Nearest facilities in chosen categories' : 'Nearest facilities'}
+        title={isFiltered ? 'Nearby facilities in chosen categories' : 'Nearby facilities'}
         items={areFacilitiesReady ? facilities.items : []}
         maxRowCount={MAX_FACILITY_COUNT}
         emptyMessage={areFacilitiesReady ? noFacilitiesMessage : 'Facilities unavailable'}

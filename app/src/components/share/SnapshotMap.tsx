@@ -1,6 +1,7 @@
 import { SECOND_MS, type Area } from '@waft/core';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { MapPins } from '@/components/map/MapPins';
+import { RadiusRing } from '@/components/map/RadiusRing';
 import { ThemedMapSurface } from '@/components/map/ThemedMapSurface';
 import type { MapSurfaceHandle } from '@/dependencies/MapComponents';
 import { getRadiusCamera, type Size } from '@/utils/camera';
@@ -63,6 +64,7 @@ export function SnapshotMap({
       isInteractive={false}
       onTilesLoaded={() => setAreTilesLoaded(true)}
     >
+      <RadiusRing {...area} />
       <MapPins reports={ownReports} facilities={facilities} camera={camera} {...size} />
     </ThemedMapSurface>
   );

@@ -1,4 +1,5 @@
-import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '@/theme/colors';
 
@@ -26,7 +27,7 @@ function SheetHandle() {
  * By default, VoiceOver reads the library's sheet as one element, and stops on its background
  * and handle, which it cannot operate.
  */
-export function ThemedSheet(props: BottomSheetProps) {
+export function ThemedSheet(props: ComponentProps<typeof BottomSheet>) {
   return (
     <BottomSheet
       accessible={false}

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Coordinates } from '@waft/core';
 import { View } from 'react-native';
 import { LayerPlaceholder } from '@/components/layout/LayerPlaceholder';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { useWindHistory } from '@/hooks/useWindHistory';
 import { formatCount, formatPercent } from '@/utils/formatNumber';
 import { formatDateTime } from '@/utils/formatTime';
 import { buildWindRose, type WindRoseData } from '@/utils/windHistory';
+import { ReadingCard } from './ReadingCard';
 import { WindRose } from './WindRose';
 
 function FractionFigure({ fraction, label }: { fraction: number; label: string }) {
@@ -50,17 +50,16 @@ function WindStatistics({ rose }: { rose: WindRoseData }) {
   );
 }
 
-export function WindHistorySection({ center }: { center: Coordinates }) {
+export function WindHistoryCard({ center }: { center: Coordinates }) {
   // The tab stays mounted, and must not load a week of wind for each area that the map visits.
   const history = useWindHistory(useIsFocused() ? center : null);
   return (
-    <View className="gap-2 border-t border-border pt-4">
-      <SectionTitle title="Where it blew from this week" />
+    <ReadingCard title="Where the wind came from">
       {history.data?.length ? (
         <WindStatistics rose={buildWindRose(history.data)} />
       ) : (
         <LayerPlaceholder title="Wind history" layer={history} />
       )}
-    </View>
+    </ReadingCard>
   );
 }
