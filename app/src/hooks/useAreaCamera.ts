@@ -5,7 +5,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import type { Camera } from '@/dependencies/MapComponents';
-import { createUnlabeledCenter, type CameraTarget } from '@/stores/map.store';
+import { createUnlabeledCenter, type AreaCenter, type CameraTarget } from '@/stores/map.store';
 import {
   getContinentalCamera,
   getRadiusCamera,
@@ -13,9 +13,10 @@ import {
   shouldReloadArea,
   STREET_ZOOM,
 } from '@/utils/camera';
+import { isInArea } from '@/utils/mapItem';
 import { useAreaData } from './useAreaData';
 import { useMapCamera } from './useMapCamera';
-import { useStores } from './useRuntime';
+import { useRuntime } from './useRuntime';
 
 const RELOAD_DEBOUNCE_MS = 600;
 
@@ -28,8 +29,8 @@ interface MapGeometry {
 
 /** Moves the home map's camera for the map store, and reloads the area after the user pans. */
 export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
-  const stores = useStores();
-  const { isShowingCache } = useAreaData();
+  const { stores, areaCacheService } = useRuntime();
+  const { isOffline, isShowingCache } = useAreaData();
   const { width } = useWindowDimensions();
   const cameraTarget = useStore(stores.map, (state) => state.cameraTarget);
   const radiusMiles = useStore(stores.settings, (state) => state.radiusMiles);
@@ -42,13 +43,20 @@ export function useAreaCamera({ visibleHeight, selectionOffset }: MapGeometry) {
     cameraTarget ? getAreaCamera(cameraTarget) : getContinentalCamera(width),
   );
 
+  /** Offline, a pan into the cached circle returns to it, since no other center has data. */
+  function getCenterToLoad(coordinates: Coordinates): AreaCenter {
+    const savedCenter = isOffline ? areaCacheService.getSavedCenter() : null;
+    if (savedCenter && isInArea(coordinates, { ...savedCenter, radiusMiles })) return savedCenter;
+    return createUnlabeledCenter(coordinates);
+  }
+
   // Moves that the app makes, such as to a selected pin, must not reload the area.
   const lastAppCameraRef = useRef<Camera | null>(null);
   const reloadAfterPan = useDebouncedCallback((idleCamera: Camera) => {
     const { center } = stores.map.getState();
     if (!isShowingCache && shouldReloadArea(idleCamera, [center, lastAppCameraRef.current])) {
       lastAppCameraRef.current = null;
-      stores.map.setState({ center: createUnlabeledCenter(idleCamera) });
+      stores.map.setState({ center: getCenterToLoad(idleCamera) });
     }
   }, RELOAD_DEBOUNCE_MS);
 

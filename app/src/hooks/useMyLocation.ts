@@ -19,12 +19,12 @@ export function useMyLocation() {
 
   const { mutate: showMyLocation, isPending: isLocating } = useMutation({
     mutationFn: async () => {
-      const centerBeforeFix = stores.map.getState().center;
+      const targetBeforeFix = stores.map.getState().cameraTarget;
       if (!isGranted) await requestPermission();
       const { problem, coordinates } = await locateDevice(dependencies.location);
       if (!coordinates) return showProblem(problem);
       // A search made while waiting for the fix takes precedence.
-      if (stores.map.getState().center === centerBeforeFix) showPosition(coordinates);
+      if (stores.map.getState().cameraTarget === targetBeforeFix) showPosition(coordinates);
     },
     onError: () => showProblem('no_fix'),
   });

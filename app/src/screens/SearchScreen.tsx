@@ -14,7 +14,6 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextButton } from '@/components/ui/TextButton';
 import { usePlaceSuggestions } from '@/hooks/usePlaceSuggestions';
 import { useStores } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useRootNavigation } from '@/navigation/routes';
 import { createPlaceCenter } from '@/stores/map.store';
 
@@ -22,7 +21,7 @@ export function SearchScreen() {
   const navigation = useRootNavigation();
   const stores = useStores();
   const insets = useSafeAreaInsets();
-  const handleSaveError = useSaveErrorHandler();
+  const { showSaveError } = stores.toast;
   const recentSearches = useStore(stores.recentSearches);
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -30,7 +29,7 @@ export function SearchScreen() {
 
   const selectPlace = useLatestCallback((place: Place) => {
     stores.map.showArea(createPlaceCenter(place));
-    stores.recentSearches.addSearch(place).catch(handleSaveError);
+    stores.recentSearches.addSearch(place).catch(showSaveError);
     if (navigation.isFocused()) navigation.goBack();
   });
 
@@ -56,7 +55,7 @@ export function SearchScreen() {
           <SectionTitle title="Recent" />
           <TextButton
             label="Clear"
-            onPress={() => void stores.recentSearches.update(() => []).catch(handleSaveError)}
+            onPress={() => void stores.recentSearches.update(() => []).catch(showSaveError)}
           />
         </View>
       )}

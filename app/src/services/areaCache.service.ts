@@ -21,6 +21,7 @@ export type LayerName = (typeof LAYER_NAMES)[number];
 /** Copies the layers of the last loaded area between `queryClient` and device storage. */
 export function createAreaCacheService(queryClient: QueryClient) {
   const savedVersions = new Map<LayerName, string>();
+  let savedCenter: AreaCenter | null = null;
 
   async function restoreLayer(name: LayerName) {
     const layer = await readCache(
@@ -40,29 +41,31 @@ export function createAreaCacheService(queryClient: QueryClient) {
     const state = queryClient.getQueryState(getQueryKey(name, request));
     const version = JSON.stringify([request, state?.dataUpdatedAt]);
     if (!state?.data || savedVersions.get(name) === version) return;
-    savedVersions.set(name, version);
     await writeValue(KEY_PREFIX + name, {
       request,
       response: state.data,
       loadedAtMs: state.dataUpdatedAt,
     });
+    savedVersions.set(name, version);
   }
 
   /** Restores the layers as stale, and returns the center of their area. */
   async function restoreArea(): Promise<AreaCenter | null> {
     await Promise.all(LAYER_NAMES.map(restoreLayer));
     await queryClient.invalidateQueries();
-    return readCache(CENTER_KEY, areaCenterSchema);
+    savedCenter = await readCache(CENTER_KEY, areaCenterSchema);
+    return savedCenter;
   }
 
   async function saveArea(center: AreaCenter, radiusMiles: RadiusMiles): Promise<void> {
+    savedCenter = center;
     await Promise.all([
       writeValue(CENTER_KEY, center),
       ...LAYER_NAMES.map((name) => saveLayer(name, center, radiusMiles)),
     ]);
   }
 
-  return { restoreArea, saveArea };
+  return { restoreArea, saveArea, getSavedCenter: () => savedCenter };
 }
 
 export function deleteCachedReports(): Promise<void> {

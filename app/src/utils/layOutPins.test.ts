@@ -8,12 +8,12 @@ const VIEW_SIZE = { width: 500, height: 500 };
 /** One mile is 50 pt, the spacing of pins. */
 const CAMERA = getRadiusCamera(CENTER, 5, VIEW_SIZE.width);
 
-function getReportPinShiftMiles({ reportCount, facilityMilesEast }) {
+function getReportPinShiftMiles({ reportCount, facilityMilesEast, zoom = CAMERA.zoom }) {
   const reports = Array.from({ length: reportCount }, () => buildReportItem());
   const facility = { ...buildFacility({ milesEast: facilityMilesEast }), layer: 'facility' };
   const pins = layOutPins(
     [createClusterIndex('report', reports), createClusterIndex('facility', [facility])],
-    CAMERA,
+    { ...CAMERA, zoom },
     VIEW_SIZE,
   );
   return getDistanceMiles(
@@ -32,4 +32,8 @@ test('a cluster that overlaps nothing stays at its centroid', () => {
 
 test('the pin of a single item never moves', () => {
   expect(getReportPinShiftMiles({ reportCount: 1, facilityMilesEast: 0 })).toBe(0);
+});
+
+test('a cluster stays at its centroid when zoomed far out', () => {
+  expect(getReportPinShiftMiles({ reportCount: 2, facilityMilesEast: 0, zoom: 5 })).toBeCloseTo(0);
 });

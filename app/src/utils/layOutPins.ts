@@ -5,9 +5,11 @@ import type { ClusterIndex, IndexedPin } from './createClusterIndex';
 
 /** In pt, between the centers of two pins that do not overlap, count badges included. */
 const PIN_SPACING = 50;
-/** The layout changes only at multiples of this zoom, so that a pan does not move a cluster. */
+/** The zoom is rounded to this step, because the map reports a slightly different one after a pan. */
 const ZOOM_STEP = 0.25;
-const SHIFT_DISTANCES = [17, 34, 51];
+const SHIFT_DISTANCES = [16, 32, 48];
+/** About one mile. A longer shift would put a cluster in another neighborhood. */
+const MAX_SHIFT_LAT_DEG = 1 / 69;
 const SHIFT_ANGLES = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
 
 interface Point {
@@ -28,11 +30,11 @@ function getClearance(point: Point, obstacles: Point[]): number {
 }
 
 /** Returns the shortest shift from the origin that clears `obstacles`, or that comes closest. */
-function findBestShift(obstacles: Point[]): Point {
+function findBestShift(obstacles: Point[], maxDistance: number): Point {
   let bestShift = { x: 0, y: 0 };
   let bestClearance = getClearance(bestShift, obstacles);
   for (const shift of SHIFTS) {
-    if (bestClearance === PIN_SPACING) break;
+    if (bestClearance === PIN_SPACING || Math.hypot(shift.x, shift.y) > maxDistance) break;
     const clearance = getClearance(shift, obstacles);
     if (clearance <= bestClearance) continue;
     bestShift = shift;
@@ -49,7 +51,7 @@ function shiftCluster(cluster: IndexedPin, placedPins: IndexedPin[], zoom: numbe
     const y = (lat - cluster.lat) / degreesPerPoint.lat;
     if (Math.abs(x) < 2 * PIN_SPACING && Math.abs(y) < 2 * PIN_SPACING) obstacles.push({ x, y });
   }
-  const { x, y } = findBestShift(obstacles);
+  const { x, y } = findBestShift(obstacles, MAX_SHIFT_LAT_DEG / degreesPerPoint.lat);
   return {
     ...cluster,
     lat: cluster.lat + y * degreesPerPoint.lat,
@@ -59,7 +61,7 @@ function shiftCluster(cluster: IndexedPin, placedPins: IndexedPin[], zoom: numbe
 
 /**
  * Returns the pins of all layers for one view. Layers cluster separately and so can overlap.
- * A cluster has no exact location and moves aside; the pin of a single item never moves.
+ * A cluster moves aside, by at most a mile; the pin of a single item never moves.
  */
 export function layOutPins(indexes: ClusterIndex[], camera: Camera, viewSize: Size): IndexedPin[] {
   const bounds = getPinBounds(camera, viewSize);

@@ -21,9 +21,13 @@ function describeMajorityType(reports: ReportItem[]): string {
   return '';
 }
 
+function getReportNoun(pleasant: ReportFilter['pleasant']): string {
+  if (pleasant === null) return 'report';
+  return pleasant ? 'pleasant report' : 'unpleasant report';
+}
+
 function formatHeadline(reports: ReportItem[], { timeRange, pleasant }: ReportFilter): string {
-  const qualifier = pleasant ? 'pleasant' : 'unpleasant';
-  const noun = pleasant === null ? 'report' : `${qualifier} report`;
+  const noun = getReportNoun(pleasant);
   const period = `in the past ${timeRange.label}`;
   if (reports.length === 0) return `No ${noun}s shared ${period}`;
 
@@ -46,6 +50,6 @@ export function summarizeReports(
   }
   return {
     headline: formatHeadline(reports.slice(0, recentCount), { ...filter, timeRange: RECENT_RANGE }),
-    rangeTotal: `${formatCount(reports.length, 'report')} in ${filter.timeRange.label}`,
+    rangeTotal: `${formatCount(reports.length, getReportNoun(filter.pleasant))} in ${filter.timeRange.label}`,
   };
 }

@@ -77,6 +77,21 @@ describe('camera', () => {
     expect(backend.listRequests('listFacilities')).toHaveLength(1);
   });
 
+  test('My location returns to the device when a pan reloads during the fix', async () => {
+    const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera');
+    const { phone } = await installOnFakeBackend();
+    phone.location.getCurrentPosition.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 2000, { ...CENTER, accuracyMeters: 10 })),
+    );
+    moveMap(getPointEast(8));
+    animateCamera.mockClear();
+
+    await pressButton('My location');
+    await advanceTime(3000);
+
+    expect(animateCamera.mock.lastCall[0].center.longitude).toBe(CENTER.lon);
+  });
+
   test('invites a zoom or a search when zoomed far out', async () => {
     await installOnFakeBackend();
 

@@ -103,6 +103,18 @@ test('My location inside the cached area keeps that area while offline', async (
   expect(screen.getByText('AQI 58 · Moderate')).toBeOnTheScreen();
 });
 
+test('a pan back into the cached area restores it while offline', async () => {
+  const { phone } = await installWithPins();
+  await setNetworkConnected(false);
+  phone.location.getCurrentPosition.mockResolvedValue({ ...getPointEast(30), accuracyMeters: 10 });
+  await pressButton('My location');
+  await screen.findByText('Offline – no saved data for this area');
+
+  moveMap(getPointEast(2));
+
+  expect(await screen.findByText('AQI 58 · Moderate')).toBeOnTheScreen();
+});
+
 test('the radius of the cached area cannot change while offline', async () => {
   await installWithPins();
   await setNetworkConnected(false);

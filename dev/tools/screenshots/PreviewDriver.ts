@@ -120,6 +120,12 @@ export class PreviewDriver {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
   }
 
+  async dragNearbySheetToTop(): Promise<void> {
+    const summaryBox = await this.page.locator('[aria-expanded]').first().boundingBox();
+    if (!summaryBox) throw new Error('The nearby summary has no bounding box.');
+    await this.dragPointer({ x: 100, y: summaryBox.y - 10 }, { x: 100, y: 30 });
+  }
+
   async stubResponse<Name extends CallableName>(
     name: Name,
     result: ResponseOf<Name>,

@@ -71,6 +71,8 @@ export const MAP_SCENARIOS: Scenarios = {
     await driver.captureScreenshot('nearby-reports');
     await driver.pressControl(/^Facilities/, 'tab');
     await driver.captureScreenshot('nearby-facilities');
+    await driver.dragNearbySheetToTop();
+    await driver.captureScreenshot('nearby-full');
     await driver.pressListRow(/Refinery · /);
     await driver.captureScreenshot('detail-facility');
     await driver.pressControl('Close');

@@ -5,7 +5,6 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableRow } from '@/components/ui/PressableRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 
 const REASON_LABELS: Record<FlagReason, string> = {
   offensive: 'It’s offensive',
@@ -15,13 +14,13 @@ const REASON_LABELS: Record<FlagReason, string> = {
 };
 
 export function FlagSheet({ reportId, onClose }: { reportId: string; onClose: () => void }) {
-  const { reportService } = useRuntime();
-  const handleSaveError = useSaveErrorHandler();
+  const { stores, reportService } = useRuntime();
+  const { showSaveError } = stores.toast;
   const [selectedReason, setSelectedReason] = useState<FlagReason | null>(null);
 
   function sendFlag() {
     if (selectedReason)
-      reportService.flagReport(reportId, selectedReason).then(onClose, handleSaveError);
+      reportService.flagReport(reportId, selectedReason).then(onClose, showSaveError);
   }
 
   return (

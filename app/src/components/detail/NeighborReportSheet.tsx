@@ -6,7 +6,6 @@ import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
 import { SEND_FAILURE_MESSAGES } from '@/content/messages';
 import { useStores } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useStartReport } from '@/hooks/useStartReport';
 import { isQueued } from '@/stores/outbox.store';
 import { copyToDraft } from '@/utils/reportDraft';
@@ -16,7 +15,7 @@ import { ReportSheet, type ReportSheetProps } from './ReportSheet';
 export function NeighborReportSheet({ report, origin }: ReportSheetProps) {
   const { outbox, flags, hiddenContributors, map, toast } = useStores();
   const startReport = useStartReport();
-  const handleSaveError = useSaveErrorHandler();
+  const { showSaveError } = toast;
   const [isFlagSheetOpen, setIsFlagSheetOpen] = useState(false);
   const isFlagPending = useStore(outbox, (actions) => isQueued(actions, 'flagReport', report.id));
   const flagResult = useStore(flags, (results) =>
@@ -33,7 +32,7 @@ export function NeighborReportSheet({ report, origin }: ReportSheetProps) {
       action: {
         label: 'Undo',
         onPress: () =>
-          void hiddenContributors.unhideContributor(report.contributorId).catch(handleSaveError),
+          void hiddenContributors.unhideContributor(report.contributorId).catch(showSaveError),
       },
     });
   }
@@ -71,7 +70,7 @@ export function NeighborReportSheet({ report, origin }: ReportSheetProps) {
             icon="eye-off-outline"
             color="secondary"
             label="Hide this contributor"
-            onPress={() => void hideContributor().catch(handleSaveError)}
+            onPress={() => void hideContributor().catch(showSaveError)}
           />
         </View>
       </View>

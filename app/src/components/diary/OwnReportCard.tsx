@@ -11,7 +11,6 @@ import { SMELL_TYPE_CONTENT } from '@/content/smellTypes';
 import { useNow } from '@/hooks/useNow';
 import { useOwnReportStatus } from '@/hooks/useOwnReportStatus';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { OwnReport } from '@/stores/ownReports.store';
 import { formatAge } from '@/utils/formatTime';
 import { OwnReportStatusPill } from './OwnReportStatusPill';
@@ -24,8 +23,8 @@ interface OwnReportCardProps {
 }
 
 export function OwnReportCard({ report, onPress, onRemove }: OwnReportCardProps) {
-  const { reportService } = useRuntime();
-  const handleSaveError = useSaveErrorHandler();
+  const { stores, reportService } = useRuntime();
+  const { showSaveError } = stores.toast;
   const status = useOwnReportStatus(report);
   const age = formatAge(report.observedAt, useNow());
 
@@ -76,7 +75,7 @@ export function OwnReportCard({ report, onPress, onRemove }: OwnReportCardProps)
             <TextButton
               icon="refresh"
               label="Retry"
-              onPress={() => void reportService.retryReport(report).catch(handleSaveError)}
+              onPress={() => void reportService.retryReport(report).catch(showSaveError)}
             />
             <TextButton icon="trash-outline" color="secondary" label="Remove" onPress={onRemove} />
           </View>

@@ -1,11 +1,10 @@
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { OwnReport } from '@/stores/ownReports.store';
 
 export function RemoveReportSheet({ report, onClose }: { report: OwnReport; onClose: () => void }) {
   const { stores, reportService } = useRuntime();
-  const handleSaveError = useSaveErrorHandler();
+  const { showSaveError } = stores.toast;
 
   async function removeReport() {
     await reportService.removeReport(report.id);
@@ -22,7 +21,7 @@ export function RemoveReportSheet({ report, onClose }: { report: OwnReport; onCl
           : 'It will leave the map for everyone and be deleted from this phone, along with any note.'
       }
       confirmLabel="Remove report"
-      onConfirm={() => void removeReport().catch(handleSaveError)}
+      onConfirm={() => void removeReport().catch(showSaveError)}
       onCancel={onClose}
     />
   );

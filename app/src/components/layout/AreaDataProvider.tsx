@@ -8,7 +8,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRecordItems } from '@/hooks/useRecordItems';
 import { useReportItems } from '@/hooks/useReportItems';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { getRefusalReason } from '@/services/api.service';
 import { SourceFailureError } from '@/services/queries';
 import { getLayerState, getQueryState } from '@/utils/layerState';
@@ -27,7 +26,7 @@ function hasResponse({ dataUpdatedAt, error }: UseQueryResult): boolean {
 export function AreaDataProvider({ children }: PropsWithChildren) {
   const { stores, areaCacheService } = useRuntime();
   const isOnline = useIsOnline();
-  const handleSaveError = useSaveErrorHandler();
+  const { showSaveError } = stores.toast;
   const center = useStore(stores.map, (state) => state.center);
   const radiusMiles = useStore(stores.settings, (state) => state.radiusMiles);
   const point = useMemo(() => center && roundCoordinates(center), [center]);
@@ -58,8 +57,8 @@ export function AreaDataProvider({ children }: PropsWithChildren) {
   const responseTimes = [...layerQueries, localityQuery].map((query) => query.dataUpdatedAt).join();
   useEffect(() => {
     if (cacheableCenter)
-      areaCacheService.saveArea(cacheableCenter, radiusMiles).catch(handleSaveError);
-  }, [cacheableCenter, radiusMiles, responseTimes, areaCacheService, handleSaveError]);
+      areaCacheService.saveArea(cacheableCenter, radiusMiles).catch(showSaveError);
+  }, [cacheableCenter, radiusMiles, responseTimes, areaCacheService, showSaveError]);
 
   const reportsState = getQueryState(reportsQuery);
   const locality = getQueryState(localityQuery).data;

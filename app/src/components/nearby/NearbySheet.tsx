@@ -1,6 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import type { Area } from '@waft/core';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -34,6 +34,8 @@ export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbyShee
 
   // Collapses behind a detail sheet, and returns to its position when that closes.
   const displayedIndex = hasSelection ? PEEK_INDEX : snapIndex;
+  // The library writes a shared value during render whenever its `index` prop changes.
+  const [initialIndex] = useState(displayedIndex);
   useEffect(() => sheetRef.current?.snapToIndex(displayedIndex), [displayedIndex]);
 
   function toggleSheet() {
@@ -44,6 +46,7 @@ export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbyShee
   return (
     <ThemedSheet
       ref={sheetRef}
+      index={initialIndex}
       animateOnMount={false}
       enableDynamicSizing={false}
       topInset={insets.top + SEARCH_ROW_HEIGHT}

@@ -5,13 +5,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { TextButton } from '@/components/ui/TextButton';
 import { SMELL_TYPE_CONTENT } from '@/content/smellTypes';
 import { useStores } from '@/hooks/useRuntime';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { formatDateTime } from '@/utils/formatTime';
 
 export function HiddenContributorsGroup() {
   const store = useStores().hiddenContributors;
   const entries = useStore(store);
-  const handleSaveError = useSaveErrorHandler();
+  const { showSaveError } = useStores().toast;
 
   return (
     <RowGroup title="Hidden contributors">
@@ -31,7 +30,7 @@ export function HiddenContributorsGroup() {
             trailing={
               <TextButton
                 label="Unhide"
-                onPress={() => void store.unhideContributor(contributorId).catch(handleSaveError)}
+                onPress={() => void store.unhideContributor(contributorId).catch(showSaveError)}
               />
             }
           />
