@@ -9,11 +9,13 @@ import { NearbySheet } from '@/components/nearby/NearbySheet';
 import { NoAreaPanel } from '@/components/nearby/NoAreaPanel';
 import { useAreaData } from '@/hooks/useAreaData';
 
-const ESTIMATED_PEEK_HEIGHT = 124;
+/** A one-line summary. A hidden screen can measure 0, which is not a valid snap point. */
+const MIN_PEEK_HEIGHT = 102;
 
 export function MapScreen() {
   const { area, isOutsideCoverage } = useAreaData();
-  const [peekHeight, setPeekHeight] = useState(ESTIMATED_PEEK_HEIGHT);
+  const [measuredPeekHeight, setPeekHeight] = useState(0);
+  const peekHeight = Math.max(measuredPeekHeight, MIN_PEEK_HEIGHT);
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
 

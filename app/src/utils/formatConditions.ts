@@ -41,7 +41,7 @@ export function formatAirQualityLayer(
 }
 
 /** AirNow's guidelines require the reporting agencies first. */
-export function formatAirQualityCredit(airQuality: AirQuality | null): string {
-  const agencies = airQuality?.reportingAgencies.join(', ');
+export function formatAirQualityCredit(airQuality: AirQuality): string {
+  const agencies = airQuality.reportingAgencies.join(', ');
   return agencies ? `${agencies} and EPA AirNow` : 'EPA AirNow';
 }

@@ -52,7 +52,7 @@ test('links to EPA’s page for reporting a problem', async () => {
   await installOnFakeBackend();
   await openTab('My reports');
 
-  await pressButton('Report a problem to EPA');
+  await pressButton('Report a problem on EPA’s site');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     'https://echo.epa.gov/report-environmental-violations',

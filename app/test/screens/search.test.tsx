@@ -85,6 +85,17 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('the map opens a place after it measured a height of 0 while hidden', async () => {
+  await installWithGeocoder();
+  fireEvent(screen.getByText('Where do you smell it?'), 'layout', {
+    nativeEvent: { layout: { height: 0 } },
+  });
+
+  await searchPlace('Pittsburgh', 'Pittsburgh, City');
+
+  expect(await screen.findByText(/^No reports shared/)).toBeOnTheScreen();
+});
+
 test('says why there are no suggestions offline', async () => {
   await installWithGeocoder();
   await setNetworkConnected(false);

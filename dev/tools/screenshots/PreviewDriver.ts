@@ -30,7 +30,7 @@ export class PreviewDriver {
   }
 
   async captureScreenshot(name: string): Promise<void> {
-    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.waitForAnimations();
     await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
   }
 
@@ -46,6 +46,10 @@ export class PreviewDriver {
       this.pressControl(buttonName),
     ]);
     await download.saveAs(path.join(this.outputDirectory, fileName));
+  }
+
+  async waitForAnimations(): Promise<void> {
+    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
   }
 
   async waitUntilLoaded(): Promise<void> {
@@ -70,7 +74,7 @@ export class PreviewDriver {
       scrollCount++
     ) {
       await this.scrollToText(/ · [\d.]+ mi /);
-      await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+      await this.waitForAnimations();
     }
     await row.click();
   }
@@ -115,9 +119,9 @@ export class PreviewDriver {
   }
 
   async toggleNearbySheet(): Promise<void> {
-    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.waitForAnimations();
     await this.page.locator('[aria-expanded]').first().click();
-    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.waitForAnimations();
   }
 
   async dragNearbySheetToTop(): Promise<void> {

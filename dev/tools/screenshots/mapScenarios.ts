@@ -89,6 +89,7 @@ export const MAP_SCENARIOS: Scenarios = {
     await driver.openMap();
     await driver.searchPlace('80216');
     await driver.pressControl('Filters');
+    await driver.waitForAnimations();
     await driver.pressControl(/^Contaminated sites/, 'switch');
     await driver.pressControl('Clear all');
     await driver.captureScreenshot('filters-cleared');

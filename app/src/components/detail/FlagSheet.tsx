@@ -26,7 +26,7 @@ export function FlagSheet({ reportId, onClose }: { reportId: string; onClose: ()
   return (
     <ConfirmSheet
       title="Flag this report?"
-      message="A flag is a complaint. Reports that several people flag are taken off the map."
+      message="A flag is a complaint about the report, not the smell. Several flags take it off the map."
       confirmLabel="Flag this report"
       isConfirmDisabled={!selectedReason}
       onConfirm={sendFlag}

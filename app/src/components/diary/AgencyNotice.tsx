@@ -10,7 +10,7 @@ export function AgencyNotice() {
   return (
     <RowGroup>
       <PressableRow
-        title="Report a problem to EPA"
+        title="Report a problem on EPA’s site"
         titleColor="link"
         subtitle="Waft sends nothing to any agency."
         trailing={<Icon name="open-outline" size={18} color="link" />}

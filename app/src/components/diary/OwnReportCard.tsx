@@ -44,7 +44,7 @@ export function OwnReportCard({ report, onPress, onRemove }: OwnReportCardProps)
               <Text weight="semibold">{SMELL_TYPE_CONTENT[report.smellType].label}</Text>
               <OwnReportStatusPill status={status} />
             </View>
-            <View className="flex-row flex-wrap items-center gap-x-2">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <StrengthDots report={report} />
               <Text size="sm" color="secondary" className="shrink">
                 {report.placeLabel ? `${age} · ${report.placeLabel}` : age}

@@ -10,7 +10,7 @@ export function LocationProblemNotice({ location }: { location: ReportLocation }
   return (
     <Notice
       icon="location-outline"
-      message={`${message} Tap Place a pin, then long-press where you smell it.`}
+      message={`${message} Tap “Place a pin”, then long-press where you smell it.`}
     >
       <TextButton label="Place a pin" onPress={location.openPinPlacement} />
       <TextButton

@@ -85,8 +85,9 @@ export function ShareDetails({ area, ownReports }: { area: Area; ownReports: Rep
             Waft
           </Text>{' '}
           · Context only, not testing or a safety verdict. Reports are unverified and no facility is
-          shown to be the cause. Data: EPA, NWS, GeoNames. Air quality is preliminary, from{' '}
-          {formatAirQualityCredit(airQuality.data)}.
+          shown to be the cause. Data: EPA, NWS, GeoNames.
+          {airQuality.data &&
+            ` Air quality is preliminary, from ${formatAirQualityCredit(airQuality.data)}.`}
         </Text>
       </View>
     </>
