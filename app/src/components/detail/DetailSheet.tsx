@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { DETAIL_SHEET_HEIGHT_RATIO } from '@/components/map/mapLayout';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { OverlaySheet } from '@/components/ui/OverlaySheet';
-import { COMPACT_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { SheetHeadline } from '@/components/ui/SheetHeadline';
 import { useStores } from '@/hooks/useRuntime';
 
 interface DetailSheetProps {
@@ -31,17 +31,7 @@ export function DetailSheet({
       <View className="flex-row items-center gap-3">
         {icon}
         <View className="flex-1">
-          <Text
-            role="heading"
-            size="lg"
-            weight="semibold"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          <Text size="sm" color="secondary">
-            {subtitle}
-          </Text>
+          <SheetHeadline title={title} subtitle={subtitle} />
         </View>
         <CloseButton onPress={clearSelection} />
       </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { SheetHeadline } from '@/components/ui/SheetHeadline';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { formatNoFacilitiesMessage, REPORTS_OFF_MESSAGE } from '@/content/messages';
 import { useAreaData, type AreaData } from '@/hooks/useAreaData';
@@ -7,7 +8,6 @@ import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useRuntime';
 import { formatCount } from '@/utils/formatNumber';
 import { summarizeReports } from '@/utils/summarizeReports';
-import { SheetHeadline } from './SheetHeadline';
 
 function summarizeFacilities(
   { facilities, unfilteredFacilityCount }: AreaData,

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { SheetHeadline } from '@/components/ui/SheetHeadline';
 import { useRootNavigation } from '@/navigation/routes';
 import { SHADOWS } from '@/theme/colors';
-import { SheetHeadline } from './SheetHeadline';
 
 interface NoAreaPanelProps {
   isOutsideCoverage: boolean;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 
 export function SheetHeadline({ title, subtitle }: { title: string; subtitle: string }) {
   return (
