@@ -1,32 +1,36 @@
-import { getDistanceMiles } from '@waft/core';
-import { buildFacility, buildReportItem, CENTER } from '../../test/support/factories';
-import { getRadiusCamera } from './camera';
+import { getDestination, getDistanceMiles } from '@waft/core';
+import { buildFacility, buildReportItem } from '../../test/support/factories';
 import { createClusterIndex } from './createClusterIndex';
 import { layOutPins } from './layOutPins';
 
 const VIEW_SIZE = { width: 500, height: 500 };
-/** One mile is 50 pt, the spacing of pins. */
-const CAMERA = getRadiusCamera(CENTER, 5, VIEW_SIZE.width);
+/** At this latitude and zoom one mile is 50 pt, the spacing of pins. */
+const CAMERA = { lat: 33, lon: -96.9, zoom: 12 };
 
 function getReportPinShiftMiles({ reportCount, facilityMilesEast, zoom = CAMERA.zoom }) {
-  const reports = Array.from({ length: reportCount }, () => buildReportItem());
-  const facility = { ...buildFacility({ milesEast: facilityMilesEast }), layer: 'facility' };
-  const pins = layOutPins(
-    [createClusterIndex('report', reports), createClusterIndex('facility', [facility])],
-    { ...CAMERA, zoom },
-    VIEW_SIZE,
-  );
-  return getDistanceMiles(
-    CENTER,
-    pins.find((pin) => pin.layer === 'report'),
-  );
+  const { lat, lon } = CAMERA;
+  const reports = Array.from({ length: reportCount }, () => ({ ...buildReportItem(), lat, lon }));
+  const facility = {
+    ...buildFacility(getDestination(CAMERA, facilityMilesEast, 90)),
+    layer: 'facility',
+  };
+  const indexes = [
+    createClusterIndex('report', reports),
+    createClusterIndex('facility', [facility]),
+  ];
+  const pins = layOutPins(indexes, { lat, lon, zoom }, VIEW_SIZE);
+  const reportPin = pins.find((pin) => pin.layer === 'report');
+  return getDistanceMiles(CAMERA, reportPin);
 }
 
-test('a cluster moves off a pin of another layer, by at most a mile', () => {
-  const shiftMiles = getReportPinShiftMiles({ reportCount: 2, facilityMilesEast: 0 });
+test('a cluster moves off a pin of another layer', () => {
+  expect(getReportPinShiftMiles({ reportCount: 2, facilityMilesEast: 0 })).toBeGreaterThan(0.9);
+});
 
-  expect(shiftMiles).toBeGreaterThan(0.6);
-  expect(shiftMiles).toBeLessThanOrEqual(1);
+test('a cluster moves by at most a mile, even when that does not clear the other pin', () => {
+  expect(
+    getReportPinShiftMiles({ reportCount: 2, facilityMilesEast: 0, zoom: 11 }),
+  ).toBeLessThanOrEqual(1);
 });
 
 test('a cluster that overlaps nothing stays at its centroid', () => {
