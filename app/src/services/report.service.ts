@@ -7,6 +7,10 @@ import { buildSubmitRequest } from '@/utils/buildSubmitRequest';
 import { REQUEST_TIMEOUT_MS } from './api.service';
 import type { OutboxService } from './outbox.service';
 
+function buildSubmitCall(report: OwnReport): OutboxCall {
+  return { name: 'submitReport', request: buildSubmitRequest(report) };
+}
+
 /** Each action resolves once it is on disk, and rejects only when that write fails. */
 export function createReportService(stores: Stores, outboxService: OutboxService) {
   const { ownReports, outbox } = stores;
@@ -21,10 +25,7 @@ export function createReportService(stores: Stores, outboxService: OutboxService
     // After a crash between these writes, the report is "Not sent" and offers Retry.
     await ownReports.saveReport(report);
     try {
-      await outboxService.enqueueCall({
-        name: 'submitReport',
-        request: buildSubmitRequest(report),
-      });
+      await outboxService.enqueueCall(buildSubmitCall(report));
     } catch (error) {
       await ownReports.deleteReport(report.id);
       throw error;
@@ -59,7 +60,7 @@ export function createReportService(stores: Stores, outboxService: OutboxService
   /** Queues again the call that left `report` "Not sent". */
   function retryReport(report: OwnReport): Promise<void> {
     return report.status === 'unsent'
-      ? queueCall({ name: 'submitReport', request: buildSubmitRequest(report) })
+      ? queueCall(buildSubmitCall(report))
       : queueRemoval(report.id);
   }
 

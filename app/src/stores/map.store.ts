@@ -32,6 +32,10 @@ interface MapState {
   reportFilter: ReportFilter;
 }
 
+export function hasSelectedItems(state: MapState): boolean {
+  return state.selectedItems.length > 0;
+}
+
 export function createUnlabeledCenter(coordinates: Coordinates): AreaCenter {
   return { ...roundCoordinates(coordinates), label: null, publicLabel: null };
 }

@@ -17,7 +17,7 @@ export function formatWindDirection(wind: Wind): string {
   return wind.state === 'calm' ? 'Calm' : 'Variable';
 }
 
-export function formatWind(wind: Wind): string {
+function formatWind(wind: Wind): string {
   const direction = formatWindDirection(wind);
   return wind.state === 'calm' ? direction : `${direction} · ${formatWindSpeed(wind)}`;
 }

@@ -4,7 +4,7 @@ import { distance } from '@turf/distance';
 import { z } from 'zod';
 
 export const METERS_PER_MILE = 1609.344;
-export const COORDINATE_GRID_DEG = 0.003;
+const COORDINATE_GRID_DEG = 0.003;
 export const RADIUS_MILES_OPTIONS = [2, 5, 10] as const;
 export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 

@@ -8,6 +8,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
+import { hasSelectedItems } from '@/stores/map.store';
 import { hasActiveFilters } from '@/stores/settings.store';
 import { formatOfflineMessage } from '@/utils/formatTime';
 import { ConditionChips } from './ConditionChips';
@@ -50,7 +51,7 @@ export function MapHeader({ isZoomedOut, onOpenFilters }: MapHeaderProps) {
   const { area, label } = useAreaData();
   const { settings } = useSettings();
   const insets = useSafeAreaInsets();
-  const hasSelection = useStore(useStores().map, (state) => state.selectedItems.length > 0);
+  const hasSelection = useStore(useStores().map, hasSelectedItems);
   const wouldCoverSelection = useIsShortWindow() && hasSelection;
 
   return (

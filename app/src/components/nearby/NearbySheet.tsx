@@ -8,7 +8,7 @@ import { SHEET_HANDLE_HEIGHT, ThemedSheet } from '@/components/ui/ThemedSheet';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useStores } from '@/hooks/useRuntime';
-import { PEEK_INDEX } from '@/stores/map.store';
+import { hasSelectedItems, PEEK_INDEX } from '@/stores/map.store';
 import { NearbyList } from './NearbyList';
 import { NearbySummary } from './NearbySummary';
 
@@ -28,7 +28,7 @@ export function NearbySheet({ area, peekHeight, onPeekHeightChange }: NearbyShee
   const { map } = useStores();
   const insets = useSafeAreaInsets();
   const snapIndex = useStore(map, (state) => state.nearbySheetIndex);
-  const hasSelection = useStore(map, (state) => state.selectedItems.length > 0);
+  const hasSelection = useStore(map, hasSelectedItems);
   const expandedIndex = useIsShortWindow() ? FULL_INDEX : HALF_INDEX;
   const isExpanded = snapIndex > PEEK_INDEX;
 
